@@ -1,0 +1,29 @@
+const ES_MODULES = 'd3-.*|internmap|nanoid';
+const PHONE_LIBRARIES =
+  '(jest-)?react-native.*|@react-native.*|@react-navigation|expo.*|@expo.*|@notifee';
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const roots = ['<rootDir>/src', '<rootDir>/test'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots,
+      moduleNameMapper,
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/seed.ts'],
+      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|expo)/)`],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      roots,
+      moduleNameMapper,
+      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seed.ts'],
+      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
+    },
+  ],
+};
