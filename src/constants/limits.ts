@@ -1,0 +1,9 @@
+export const MAX_MISSIONS = 1000;
+export const MAX_MISSION_NAME_CODE_POINTS = 40;
+export const MAX_PRESETS = 1000;
+export const MAX_PRESET_LABEL_CODE_POINTS = 30;
+export const MAX_PRESET_MINUTES = 999;
+export const MAX_WIDGETS_PER_KIND = 8;
+export const FIRST_TYPED_YEAR = 1600;
+export const LAST_TYPED_YEAR = 2400;
+export const MAX_LONGITUDE_DEG = 180;
