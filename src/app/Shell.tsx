@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { NoticeBar } from '@/components/navigation/NoticeBar';
+import { useIsDialogOpen } from '@/contexts/dialogs';
+import { LINKING } from './routes';
+import { Tabs } from './Tabs';
+import { navigationTheme } from './theme';
+
+const DOCUMENT_TITLE = { enabled: false };
+
+function BehindDialogs({ children }: PropsWithChildren): ReactElement {
+  const isCovered = useIsDialogOpen();
+  // Phones ignore `inert`, which keeps a browser's Tab key inside the dialog.
+  return (
+    <View aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+export function Shell(): ReactElement {
+  const paper = useTheme();
+  const theme = useMemo(() => navigationTheme(paper), [paper]);
+  return (
+    <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+      <BehindDialogs>
+        <Tabs />
+      </BehindDialogs>
+      <NoticeBar />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '@/components/controls/Icon';
+import { TabBar } from '@/components/navigation/TabBar';
+import type { TabParams } from './routes';
+import { ClockStack, SettingsStack } from './stacks';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    headerShown: false,
+    tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+  };
+}
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="ClockTab" component={ClockStack} options={tab('Clock', 'clock-outline')} />
+      <Tab.Screen
+        name="SettingsTab"
+        component={SettingsStack}
+        options={tab('Settings', 'cog-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

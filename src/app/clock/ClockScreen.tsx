@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { planetName } from '@/astronomy';
+import { ClockSky } from '@/components/clock/ClockSky';
+import { LongitudeControl } from '@/components/clock/LongitudeControl';
+import { MeanTime } from '@/components/clock/MeanTime';
+import { Readings } from '@/components/clock/Readings';
+import { RoundButton } from '@/components/controls/RoundButton';
+import { HourModeControl } from '@/components/forms/HourModeControl';
+import { AccuracyBanner } from '@/components/layouts/AccuracyBanner';
+import { SkyPage } from '@/components/layouts/SkyPage';
+import { ExplanationDialog } from '@/components/modals/ExplanationDialog';
+import { ViewTicker } from '@/contexts/screenTickers';
+import { useChangeSettings } from '@/contexts/settings';
+import { explainMeanTime } from '@/format/explanations';
+import { useChosenClock, useMsUntilFaceSecond } from '@/hooks/useClock';
+import type { HourMode } from '@/models/hourMode';
+
+export function ClockScreen(): ReactElement {
+  const clock = useChosenClock();
+  const msUntilChange = useMsUntilFaceSecond(clock);
+  const changeSettings = useChangeSettings();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const setHourMode = (hourMode: HourMode): void => changeSettings({ hourMode });
+
+  return (
+    <ViewTicker msUntilChange={msUntilChange}>
+      <SkyPage
+        title={planetName(clock.planet)}
+        actions={
+          <RoundButton
+            icon="information-outline"
+            label="About this clock"
+            tone="onDark"
+            onPress={() => setIsExplaining(true)}
+          />
+        }
+        sky={<ClockSky clock={clock} />}
+      >
+        <AccuracyBanner />
+        <MeanTime
+          clock={clock}
+          onPress={() => setHourMode(clock.hourMode === 'stretched' ? 'earthSecond' : 'stretched')}
+        />
+        <Readings clock={clock} />
+        <HourModeControl value={clock.hourMode} onChange={setHourMode} />
+        <LongitudeControl key={clock.planet} planet={clock.planet} />
+      </SkyPage>
+      {isExplaining && (
+        <ExplanationDialog
+          {...explainMeanTime(clock.planet)}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </ViewTicker>
+  );
+}

@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  LinkingOptions,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type ClockStackParams = {
+  Clock: undefined;
+};
+
+export type SettingsStackParams = {
+  Settings: undefined;
+};
+
+export type TabParams = {
+  ClockTab: NavigatorScreenParams<ClockStackParams> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+export type StackParams = ClockStackParams & SettingsStackParams;
+
+export type ScreenProps<Name extends keyof StackParams> = CompositeScreenProps<
+  NativeStackScreenProps<StackParams, Name>,
+  BottomTabScreenProps<TabParams>
+>;
+
+export const LINKING: LinkingOptions<TabParams> = {
+  prefixes: ['othernoon://'],
+  config: {
+    screens: {
+      ClockTab: { initialRouteName: 'Clock', screens: { Clock: 'clock' } },
+      SettingsTab: { initialRouteName: 'Settings', screens: { Settings: 'settings' } },
+    },
+  },
+};

@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ClockScreen } from './clock/ClockScreen';
+import type { StackParams } from './routes';
+import { SettingsScreen } from './settings/SettingsScreen';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+// Each screen draws its own app bar.
+const OPTIONS = { headerShown: false };
+
+export function ClockStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Screen name="Clock" component={ClockScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SettingsStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { COLUMN_MAX_WIDTH_PT, SPACE } from '@/constants/layout';
+import type { FormExit } from '@/hooks/useFormExit';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { Banner } from './Banner';
+import { ButtonRow } from './ButtonRow';
+import { Page, type PageProps } from './Page';
+import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
+
+interface Props extends PageProps, ScrollBodyProps {
+  exit: FormExit;
+  onSave: () => void;
+}
+
+/** Fields that scroll over a fixed Cancel and Save. */
+export function FormPage({ title, actions, exit, onSave, ...body }: Props): ReactElement {
+  return (
+    <Page title={title} actions={actions}>
+      <ScrollBody {...body} />
+      <Divider />
+      <View style={styles.footer}>
+        {exit.failure !== null && <Banner tone="error" message={exit.failure} />}
+        <ButtonRow
+          buttons={[
+            { label: 'Cancel', tone: 'outlined', onPress: exit.cancel },
+            { label: 'Save', onPress: onSave, disabled: exit.isBusy, testID: 'form-save' },
+          ]}
+        />
+      </View>
+      {exit.question && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you entered here has not been saved."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          isDestructive
+          onCancel={exit.question.stay}
+          onConfirm={exit.question.discard}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    width: '100%',
+    maxWidth: COLUMN_MAX_WIDTH_PT,
+    alignSelf: 'center',
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.wideGap,
+  },
+});

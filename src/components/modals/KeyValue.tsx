@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { MutedText } from '../controls/MutedText';
+
+export interface KeyValueProps {
+  value: string;
+  caption?: string;
+}
+
+/** What a dialog is about, large in an outlined box. */
+export function KeyValue({ value, caption }: KeyValueProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.box, { borderColor: colors.primary }]}>
+      <Text
+        variant="headlineMedium"
+        maxFontSizeMultiplier={1.3}
+        style={[styles.words, { color: colors.primary }]}
+      >
+        {value}
+      </Text>
+      {caption ? <MutedText style={styles.words}>{caption}</MutedText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: SPACE.wideGap, borderWidth: 2, borderRadius: RADIUS.card },
+  words: { textAlign: 'center' },
+});

@@ -1,0 +1,85 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { COLUMN_MAX_WIDTH_PT, TAB_BAR_HEIGHT_PT } from '@/constants/layout';
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="navigation"
+      style={{ backgroundColor: colors.surfaceVariant, paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" style={styles.row}>
+        {state.routes.map((route, index) => {
+          const { title, tabBarIcon } = descriptors[route.key]!.options;
+          const focused = index === state.index;
+          const open = (): void => {
+            // A stack listens for this, and returns to its first screen when its own tab is pressed.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!focused) navigation.navigate(route.name);
+          };
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-selected={focused}
+              onPress={open}
+              style={styles.tab}
+            >
+              {({ pressed }) => (
+                <>
+                  <View
+                    style={[
+                      styles.pill,
+                      pressed && { backgroundColor: colors.outlineVariant },
+                      focused && { backgroundColor: colors.primaryContainer },
+                    ]}
+                  >
+                    {tabBarIcon?.({
+                      focused,
+                      size: 24,
+                      color: focused ? colors.onPrimaryContainer : colors.onSurfaceVariant,
+                    })}
+                  </View>
+                  <Text
+                    variant={focused ? 'labelMedium' : 'bodySmall'}
+                    maxFontSizeMultiplier={1.4}
+                    style={!focused && { color: colors.onSurfaceVariant }}
+                  >
+                    {title}
+                  </Text>
+                </>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: COLUMN_MAX_WIDTH_PT },
+  tab: {
+    flex: 1,
+    minHeight: TAB_BAR_HEIGHT_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  pill: {
+    width: 60,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+    overflow: 'hidden',
+  },
+});

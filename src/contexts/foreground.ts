@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** True under iOS's "inactive" too, when the app still shows behind a system sheet. */
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+}
