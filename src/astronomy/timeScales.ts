@@ -16,7 +16,7 @@ const STEPS = leapSeconds.steps.map((step) => ({
 
 /** Holds the table's first value before 1972 and its last after its end. */
 export function ttMinusUtcSec(utcMs: number): number {
-  let index = STEPS.length - 1;
+  let index = utcMs < STEPS[0]!.fromUtcMs ? 0 : STEPS.length - 1;
   while (index > 0 && utcMs < STEPS[index]!.fromUtcMs) index--;
   return STEPS[index]!.offsetSec;
 }
