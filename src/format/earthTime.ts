@@ -1,4 +1,4 @@
-// Instants on the user's own calendar and clock.
+// Instants on the user's own calendar and clock, unless given as a date that keeps another zone.
 import { format } from 'date-fns/format';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ClockPrecision } from './clock';
@@ -6,16 +6,16 @@ import type { ClockPrecision } from './clock';
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function formatLocalTime(
-  utcMs: number,
+  instant: number | Date,
   clock24: boolean,
   precision: ClockPrecision = 'minutes',
 ): string {
   const seconds = precision === 'seconds' ? ':ss' : '';
-  return format(utcMs, clock24 ? `HH:mm${seconds}` : `h:mm${seconds} a`);
+  return format(instant, clock24 ? `HH:mm${seconds}` : `h:mm${seconds} a`);
 }
 
-export function formatLocalDate(utcMs: number): string {
-  return format(utcMs, 'd MMM yyyy');
+export function formatLocalDate(instant: number | Date): string {
+  return format(instant, 'd MMM yyyy');
 }
 
 /** "Today", "Tomorrow" or the date. */

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { SqlConnection } from './database';
+import type { DatePicker } from './datePicker';
 import type { KeyValueStorage } from './settingsStore';
 
 /** All that the app needs from what it runs on. Each entry point hands in its own. */
@@ -7,4 +8,6 @@ export interface Device {
   clock: Clock;
   settingsStorage: KeyValueStorage;
   openDatabase(name: string): Promise<SqlConnection>;
+  /** Without one, dates are only typed. */
+  DatePicker?: DatePicker;
 }
