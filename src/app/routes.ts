@@ -12,6 +12,7 @@ export type ClockStackParams = {
 
 export type SettingsStackParams = {
   Settings: undefined;
+  About: undefined;
 };
 
 export type TabParams = {
@@ -31,7 +32,10 @@ export const LINKING: LinkingOptions<TabParams> = {
   config: {
     screens: {
       ClockTab: { initialRouteName: 'Clock', screens: { Clock: 'clock' } },
-      SettingsTab: { initialRouteName: 'Settings', screens: { Settings: 'settings' } },
+      SettingsTab: {
+        initialRouteName: 'Settings',
+        screens: { Settings: 'settings', About: 'settings/about' },
+      },
     },
   },
 };

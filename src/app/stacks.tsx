@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ClockScreen } from './clock/ClockScreen';
 import type { StackParams } from './routes';
+import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -21,6 +22,7 @@ export function SettingsStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

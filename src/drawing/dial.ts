@@ -64,7 +64,7 @@ export const DIAL_FACE: Drawing = centredDrawing([
 export const MEAN_TIME_HAND: Drawing = centredDrawing([
   {
     kind: 'path',
-    d: `M0 ${5 - RING_RADIUS}l4.6 11l-4.6 -2.6l-4.6 2.6z`,
+    d: `M0 ${6.5 - RING_RADIUS}l4 8.6l-4 -2l-4 2z`,
     fill: SKY.bright,
     stroke: SKY.top,
     strokeWidth: 0.8,
@@ -72,12 +72,24 @@ export const MEAN_TIME_HAND: Drawing = centredDrawing([
   },
 ]);
 
+/** Fades the ring out around the sun, which would otherwise vanish into its golden half. */
+const SUN_BACKING: Gradient = {
+  kind: 'radialGradient',
+  cx: 0,
+  cy: 0,
+  r: 10,
+  stops: [
+    [0.8, '#0A1733'],
+    [1, '#0A1733', 0],
+  ],
+};
+
 export const TRUE_TIME_HAND: Drawing = centredDrawing([
   {
     kind: 'g',
     transform: `translate(0 ${-RING_RADIUS})`,
     shapes: [
-      { kind: 'circle', cx: 0, cy: 0, r: 9.5, fill: SKY.top, fillOpacity: 0.9 },
+      { kind: 'circle', cx: 0, cy: 0, r: 10, fill: SUN_BACKING },
       { kind: 'circle', cx: 0, cy: 0, r: 4, fill: SKY.sunlight },
       {
         kind: 'path',

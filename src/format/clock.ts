@@ -79,7 +79,7 @@ export function formatEquationOfTime(
   };
 }
 
-/** A mark on the dial, without minutes when it falls on the hour: "18", "6 PM", "18:29". */
+/** A mark on the dial, with minutes only where they matter: "18", "6 PM", "18:29", "3166". */
 export function formatDialHour(stretchedHours: number, face: ClockFace): string {
-  return formatClock(stretchedHours, face, 'minutes').replace(/^0|:00/g, '');
+  return formatClock(stretchedHours, face, 'minutes').replace(/^0|:00|(\d{3}):\d\d/g, '$1');
 }

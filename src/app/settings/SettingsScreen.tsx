@@ -4,8 +4,10 @@ import { Segmented } from '@/components/forms/Segmented';
 import { OutlinedGroup } from '@/components/layouts/OutlinedGroup';
 import { Page } from '@/components/layouts/Page';
 import { ScrollBody } from '@/components/layouts/ScrollBody';
+import { LinkCard } from '@/components/lists/LinkCard';
 import { useChangeSettings, useSettings } from '@/contexts/settings';
 import { formatDayLength, formatStretchedSecond, HOUR_MODE_NAMES } from '@/format/clock';
+import type { ScreenProps } from '../routes';
 
 const HOUR_MODE_OPTIONS = [
   {
@@ -31,7 +33,7 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark', icon: 'weather-night' },
 ] as const;
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const settings = useSettings(({ hourMode, clock24, theme }) => ({ hourMode, clock24, theme }));
   const change = useChangeSettings();
 
@@ -60,6 +62,12 @@ export function SettingsScreen(): ReactElement {
             onChange={(theme) => change({ theme })}
           />
         </OutlinedGroup>
+        <LinkCard
+          icon="information-outline"
+          title="About Othernoon"
+          description="Method, accuracy, sources and privacy"
+          onPress={() => navigation.navigate('About')}
+        />
       </ScrollBody>
     </Page>
   );

@@ -4,6 +4,9 @@ import { TextInput } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { FieldNote } from './FieldNote';
 
+/** The room that Paper keeps above the outline for the label. Buttons centre on the outline. */
+const LABEL_RISE_PT = 6;
+
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'error' | 'label' | 'style'> {
   label: string;
   hint?: string;
@@ -48,8 +51,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.tight },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
-  input: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, paddingTop: LABEL_RISE_PT },
+  input: { flex: 1, marginTop: -LABEL_RISE_PT },
   outline: { borderRadius: RADIUS.group },
   text: { height: 48 },
 });

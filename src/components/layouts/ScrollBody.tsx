@@ -9,13 +9,21 @@ export interface ScrollBodyProps {
   children: ReactNode;
   /** Follows the children on a phone, and stands beside them on a wide screen. */
   secondColumn?: ReactNode;
+  /** With no control inside, a keyboard can scroll it only by landing on it. */
+  isTextOnly?: boolean;
 }
 
-export function ScrollBody({ header, children, secondColumn }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  header,
+  children,
+  secondColumn,
+  isTextOnly,
+}: ScrollBodyProps): ReactElement {
   const isSideBySide = useIsWide() && Boolean(secondColumn);
   const column = [styles.column, isSideBySide && styles.half];
   return (
     <ScrollView
+      tabIndex={isTextOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

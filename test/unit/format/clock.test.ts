@@ -122,6 +122,7 @@ test('the dial’s marks follow the face', () => {
   expect(marks(face('mars'))).toEqual(['0', '6', '12', '18']);
   expect(marks(face('mars', 'stretched', false))).toEqual(['12 AM', '6 AM', '12 PM', '6 PM']);
   expect(marks(face('mars', 'earthSecond'))).toEqual(['0', '6:09', '12:19', '18:29']);
+  expect(marks(face('mercury', 'earthSecond'))).toEqual(['0', '1055', '2111', '3166']);
 });
 
 test.each([
