@@ -30,3 +30,9 @@ export function formatDurationInWords(durationSec: number, finestSec = 1): strin
   ];
   return parts.filter(Boolean).join(' ') || '0 s';
 }
+
+/** m:ss, with minutes that run past 59: "998:07". */
+export function formatMinutes(durationSec: number): string {
+  const wholeSec = Math.round(durationSec);
+  return `${Math.floor(wholeSec / SEC_PER_MINUTE)}:${twoDigits(wholeSec % SEC_PER_MINUTE)}`;
+}

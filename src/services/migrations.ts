@@ -19,6 +19,24 @@ export const MIGRATIONS: readonly string[] = [
     planetMinutes INTEGER NOT NULL,
     label TEXT,
     createdAt TEXT NOT NULL
+  );
+  CREATE TABLE timerSession (
+    onlyRow INTEGER PRIMARY KEY CHECK (onlyRow = 1),
+    id TEXT NOT NULL,
+    revision INTEGER NOT NULL,
+    state TEXT NOT NULL,
+    presetId TEXT,
+    planet TEXT NOT NULL,
+    planetMinutes INTEGER NOT NULL,
+    label TEXT,
+    hourMode TEXT NOT NULL,
+    earthLengthMs INTEGER NOT NULL,
+    distanceKm REAL NOT NULL,
+    startedAt TEXT NOT NULL,
+    endsAt TEXT NOT NULL,
+    pausedAt TEXT,
+    pausedAccumMs INTEGER NOT NULL,
+    alertSeen INTEGER NOT NULL
   );`,
 
   `CREATE TABLE widgetConfigs (
