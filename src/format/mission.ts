@@ -1,0 +1,52 @@
+import { LAST_TYPED_YEAR } from '@/constants/limits';
+import type { ClockFace } from '@/models/hourMode';
+import type { Landing } from '@/models/mission';
+import { missionClock, solReading, type MissionClock } from '@/models/sols';
+import { formatClock } from './clock';
+import { LAST_TYPED_UTC_MS } from './instant';
+import { formatLongitude } from './longitude';
+import { formatCount } from './numbers';
+import { accept, refuse, tidyTyped, type Parsed } from './parsed';
+
+/** What changes about a mission as time passes. Sols are not grouped, as missions print them. */
+export interface SolText {
+  /** Null before the landing. */
+  figure: string | null;
+  /** "Sol 3965" or "Lands in 12 sols". */
+  status: string;
+  time: string;
+  /** "Ended on sol 1440", once that sol is over. */
+  ending: string | null;
+}
+
+export function solText(landing: Landing, utcMs: number, face: Omit<ClockFace, 'planet'>): SolText {
+  const clock = missionClock(landing);
+  const { sol, solsToLanding, stretchedHours } = solReading(clock, utcMs);
+  return {
+    figure: solsToLanding ? null : String(sol),
+    status: solsToLanding ? `Lands in ${formatCount(solsToLanding, 'sol')}` : `Sol ${sol}`,
+    time: formatClock(stretchedHours, { ...face, planet: landing.planet }, 'minutes'),
+    ending: sol > (clock.lastSol ?? Infinity) ? `Ended on sol ${clock.lastSol}` : null,
+  };
+}
+
+/** Which clock a mission keeps. */
+export function describeClock({ lander, longitudeEastDeg }: MissionClock): string {
+  return lander
+    ? `${lander.name}’s official clock`
+    : `Mean solar time at ${formatLongitude(longitudeEastDeg)}`;
+}
+
+/** Reads "1000", "Sol 1,000" and the zero-padded numbers of archives. */
+export function parseSol(typed: string, clock: MissionClock): Parsed<number> {
+  const text = tidyTyped(typed).replace(/^(sol ?)?#?/i, '');
+  if (!/^-?(\d+|\d{1,3}([, ]\d{3})+)$/.test(text)) {
+    return refuse('A sol is a whole number, such as 1000.');
+  }
+  const sol = Number(text.replace(/[, ]/g, ''));
+  if (sol < clock.firstSol) return refuse(`This mission counts from sol ${clock.firstSol}.`);
+  const furthestSol = solReading(clock, LAST_TYPED_UTC_MS).sol;
+  return sol > furthestSol
+    ? refuse(`Dates end with the year ${LAST_TYPED_YEAR}, on sol ${furthestSol}.`)
+    : accept(sol);
+}
