@@ -3,12 +3,24 @@ import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement } from 'react';
 import { App } from '@/app/App';
+import { keepScreenAwake, playFinishHaptic } from '@/phone/hardware';
+import { createNotifeeNotifier, listenToNotifications, openSystemSetting } from '@/phone/notifee';
+import { SystemDatePicker } from '@/phone/SystemDatePicker';
+import type { Clock } from '@/services/clock';
 import { createServices } from '@/services/services';
 
+const clock: Clock = () => Date.now();
+
 const services = createServices({
-  clock: () => Date.now(),
+  clock,
   settingsStorage: AsyncStorage,
   openDatabase: openDatabaseAsync,
+  notifier: createNotifeeNotifier(clock),
+  openSystemSetting,
+  playFinishHaptic,
+  keepScreenAwake,
+  DatePicker: SystemDatePicker,
 });
 
+listenToNotifications(services.sessionRunner);
 registerRootComponent(() => createElement(App, { services }));

@@ -3,11 +3,17 @@ import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { App } from '@/app/App';
 import { createServices } from '@/services/services';
+import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserHardware';
+import { createBrowserNotifier } from './browserNotifier';
 
 const services = createServices({
   clock: () => Date.now(),
   settingsStorage: AsyncStorage,
   openDatabase: openDatabaseAsync,
+  notifier: createBrowserNotifier(),
+  openSystemSetting,
+  playFinishHaptic,
+  keepScreenAwake,
 });
 
 registerRootComponent(() => <App services={services} />);

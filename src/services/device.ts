@@ -1,6 +1,8 @@
 import type { Clock } from './clock';
 import type { SqlConnection } from './database';
 import type { DatePicker } from './datePicker';
+import type { Notifier, SystemSetting } from './notifier';
+import type { OutsideSession } from './sessionRunner';
 import type { KeyValueStorage } from './settingsStore';
 
 /** All that the app needs from what it runs on. Each entry point hands in its own. */
@@ -8,6 +10,13 @@ export interface Device {
   clock: Clock;
   settingsStorage: KeyValueStorage;
   openDatabase(name: string): Promise<SqlConnection>;
+  notifier: Notifier;
+  openSystemSetting(setting: SystemSetting): Promise<void>;
+  playFinishHaptic(): void;
+  /** Returns what lets the screen sleep again. */
+  keepScreenAwake(): () => void;
+  /** Without one, nothing outside the app holds the session. */
+  outsideSession?: OutsideSession;
   /** Without one, dates are only typed. */
   DatePicker?: DatePicker;
 }

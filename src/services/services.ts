@@ -1,5 +1,11 @@
+import type { Mission } from '@/models/mission';
+import type { Preset } from '@/models/preset';
+import { createCollection, type Collection } from './collection';
 import { createDatabase, type Database } from './database';
 import type { Device } from './device';
+import { createMissions } from './missions';
+import { PRESET_TABLE } from './presets';
+import { createSessionRunner, type SessionRunner } from './sessionRunner';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
 /** Built once by an entry point and shared by the screens and the background handlers. */
@@ -7,10 +13,16 @@ export interface Services {
   device: Device;
   settings: SettingsStore;
   database: Database;
+  missions: Collection<Mission>;
+  presets: Collection<Preset>;
+  sessionRunner: SessionRunner;
 }
 
 export function createServices(device: Device): Services {
   const settings = createSettingsStore(device.settingsStorage);
   const database = createDatabase(device.openDatabase);
-  return { device, settings, database };
+  const missions = createMissions(database);
+  const presets = createCollection(database, PRESET_TABLE);
+  const sessionRunner = createSessionRunner(database, device);
+  return { device, settings, database, missions, presets, sessionRunner };
 }
