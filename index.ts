@@ -19,6 +19,11 @@ const services = createServices({
   openSystemSetting,
   playFinishHaptic,
   keepScreenAwake,
+  sharedStore: {
+    get: (key) => AsyncStorage.getItem(`othernoon.shared.${key}`),
+    set: (key, value) => AsyncStorage.setItem(`othernoon.shared.${key}`, value),
+    remove: (key) => AsyncStorage.removeItem(`othernoon.shared.${key}`),
+  },
   DatePicker: SystemDatePicker,
 });
 

@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { createServices } from '@/services/services';
 import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserHardware';
 import { createBrowserNotifier } from './browserNotifier';
+import { createBrowserSharedStore } from './browserSharedStore';
 
 const services = createServices({
   clock: () => Date.now(),
@@ -14,6 +15,7 @@ const services = createServices({
   openSystemSetting,
   playFinishHaptic,
   keepScreenAwake,
+  sharedStore: createBrowserSharedStore(),
 });
 
 registerRootComponent(() => <App services={services} />);

@@ -2,8 +2,8 @@ import type { Clock } from './clock';
 import type { SqlConnection } from './database';
 import type { DatePicker } from './datePicker';
 import type { Notifier, SystemSetting } from './notifier';
-import type { OutsideSession } from './sessionRunner';
 import type { KeyValueStorage } from './settingsStore';
+import type { SharedStore } from './sharedStore';
 
 /** All that the app needs from what it runs on. Each entry point hands in its own. */
 export interface Device {
@@ -15,8 +15,7 @@ export interface Device {
   playFinishHaptic(): void;
   /** Returns what lets the screen sleep again. */
   keepScreenAwake(): () => void;
-  /** Without one, nothing outside the app holds the session. */
-  outsideSession?: OutsideSession;
+  sharedStore: SharedStore;
   /** Without one, dates are only typed. */
   DatePicker?: DatePicker;
 }

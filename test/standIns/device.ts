@@ -1,6 +1,7 @@
 import type { SystemSetting } from '@/services/notifier';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createNotifier } from './notifier';
+import { createSharedStore } from './sharedStore';
 import { createSqlite } from './sqlite';
 
 /** A whole phone with a stopped clock. Each `createServices(device)` is a launch of the app. */
@@ -14,6 +15,7 @@ export async function createDevice(utc = '2026-03-01T09:00:00Z') {
     settingsStorage: createKeyValueStorage(),
     openDatabase: async () => sqlite,
     notifier: createNotifier(clock),
+    sharedStore: createSharedStore(),
     playFinishHaptic: () => void device.hapticCount++,
     keepScreenAwake() {
       device.isKeptAwake = true;
