@@ -1,10 +1,23 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { messageOf } from '@/services/refusal';
 
 export interface FormExit {
-  /** Runs a save or a delete once, however often it is pressed, and leaves if it succeeds. */
-  leaveAfter: (work: () => Promise<unknown>, failureMessage: string) => Promise<void>;
+  /**
+   * Runs `work` and ignores further calls while it is pending. On success it dispatches
+   * `exitAction`, which defaults to going back.
+   */
+  leaveAfter: (
+    work: () => Promise<unknown>,
+    failureMessage: string,
+    exitAction?: NavigationAction,
+  ) => Promise<void>;
   isBusy: boolean;
   failure: string | null;
   cancel: () => void;
@@ -12,41 +25,45 @@ export interface FormExit {
   question: { discard: () => void; stay: () => void } | null;
 }
 
-/** The ways out of a form: none of them loses what was typed without asking. */
+/** Blocks navigation away from a form while `hasChanges` is true, until the user confirms. */
 export function useFormExit(hasChanges: boolean): FormExit {
   const navigation = useNavigation();
-  const [phase, setPhase] = useState<'editing' | 'working' | 'done'>('editing');
+  const [isBusy, setIsBusy] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  // State changes too late to stop the second tap of a double tap.
-  const isWorking = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [allowedAction, setAllowedAction] = useState<NavigationAction | null>(null);
+  // `isBusy` updates on the next render, too late to ignore the second tap of a double tap.
+  const isBusyRef = useRef(false);
 
-  usePreventRemove(hasChanges && phase !== 'done', ({ data }) => setHeldAction(data.action));
+  usePreventRemove(hasChanges && allowedAction === null, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   useEffect(() => {
-    if (phase === 'done') navigation.goBack();
-  }, [phase, navigation]);
+    if (allowedAction) navigation.dispatch(allowedAction);
+  }, [allowedAction, navigation]);
 
   return {
-    async leaveAfter(work, failureMessage) {
-      if (isWorking.current) return;
-      isWorking.current = true;
-      setPhase('working');
+    async leaveAfter(work, failureMessage, exitAction = CommonActions.goBack()) {
+      if (isBusyRef.current) return;
+      isBusyRef.current = true;
+      setIsBusy(true);
       setFailure(null);
       try {
         await work();
-        setPhase('done');
+        setAllowedAction(exitAction);
       } catch (error) {
-        isWorking.current = false;
-        setPhase('editing');
+        isBusyRef.current = false;
+        setIsBusy(false);
         setFailure(messageOf(error, failureMessage));
       }
     },
-    isBusy: phase !== 'editing',
+    isBusy,
     failure,
     cancel: () => navigation.goBack(),
-    question: heldAction && {
-      discard: () => navigation.dispatch(heldAction),
-      stay: () => setHeldAction(null),
+    question: blockedAction && {
+      discard: () => navigation.dispatch(blockedAction),
+      stay: () => setBlockedAction(null),
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { COLUMN_MAX_WIDTH_PT, SPACE } from '@/constants/layout';
@@ -12,16 +12,18 @@ import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 interface Props extends PageProps, ScrollBodyProps {
   exit: FormExit;
   onSave: () => void;
+  /** Rendered above the buttons, so it stays visible while the keyboard is open. */
+  preview?: ReactNode;
 }
 
 /** Fields that scroll over a fixed Cancel and Save. */
-export function FormPage({ title, actions, exit, onSave, ...body }: Props): ReactElement {
+export function FormPage({ title, actions, exit, onSave, preview, ...body }: Props): ReactElement {
   return (
     <Page title={title} actions={actions}>
       <ScrollBody {...body} />
       <Divider />
       <View style={styles.footer}>
-        {exit.failure !== null && <Banner tone="error" message={exit.failure} />}
+        {exit.failure === null ? preview : <Banner tone="error" message={exit.failure} />}
         <ButtonRow
           buttons={[
             { label: 'Cancel', tone: 'outlined', onPress: exit.cancel },
