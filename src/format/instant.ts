@@ -76,9 +76,13 @@ export function formatUtcDate(utcMs: number): string {
   return formatLocalDate(inUtc(utcMs));
 }
 
+export function formatUtcTime(utcMs: number, clock24: boolean, precision?: ClockPrecision): string {
+  return `${formatLocalTime(inUtc(utcMs), clock24, precision)} UTC`;
+}
+
 /** For reading: "6 Aug 2012, 05:17 UTC". */
 export function formatUtc(utcMs: number, clock24: boolean, precision?: ClockPrecision): string {
-  return `${formatUtcDate(utcMs)}, ${formatLocalTime(inUtc(utcMs), clock24, precision)} UTC`;
+  return `${formatUtcDate(utcMs)}, ${formatUtcTime(utcMs, clock24, precision)}`;
 }
 
 /** Brings the rarer spellings to those that `TIME` and `MONTH` know. */

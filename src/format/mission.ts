@@ -1,9 +1,10 @@
+import { planetName } from '@/astronomy';
 import { LAST_TYPED_YEAR } from '@/constants/limits';
 import type { ClockFace } from '@/models/hourMode';
 import type { Landing } from '@/models/mission';
 import { missionClock, solReading, type MissionClock } from '@/models/sols';
-import { formatClock } from './clock';
-import { LAST_TYPED_UTC_MS } from './instant';
+import { formatClock, type ClockPrecision } from './clock';
+import { formatUtc, LAST_TYPED_UTC_MS } from './instant';
 import { formatLongitude } from './longitude';
 import { formatCount } from './numbers';
 import { accept, refuse, tidyTyped, type Parsed } from './parsed';
@@ -19,15 +20,30 @@ export interface SolText {
   ending: string | null;
 }
 
-export function solText(landing: Landing, utcMs: number, face: Omit<ClockFace, 'planet'>): SolText {
+export function solText(
+  landing: Landing,
+  utcMs: number,
+  face: Omit<ClockFace, 'planet'>,
+  precision: ClockPrecision = 'minutes',
+): SolText {
   const clock = missionClock(landing);
   const { sol, solsToLanding, stretchedHours } = solReading(clock, utcMs);
   return {
     figure: solsToLanding ? null : String(sol),
     status: solsToLanding ? `Lands in ${formatCount(solsToLanding, 'sol')}` : `Sol ${sol}`,
-    time: formatClock(stretchedHours, { ...face, planet: landing.planet }, 'minutes'),
+    time: formatClock(stretchedHours, { ...face, planet: landing.planet }, precision),
     ending: sol > (clock.lastSol ?? Infinity) ? `Ended on sol ${clock.lastSol}` : null,
   };
+}
+
+/** "Mars, 137.44° E". */
+export function formatSite({ planet, longitudeDeg }: Landing): string {
+  return `${planetName(planet)}, ${formatLongitude(longitudeDeg)}`;
+}
+
+/** "Since 6 Aug 2012, 05:17 UTC", or "Due …" while `hasLanded` is false. */
+export function formatEpoch({ epochUtc }: Landing, hasLanded: boolean, clock24: boolean): string {
+  return `${hasLanded ? 'Since' : 'Due'} ${formatUtc(Date.parse(epochUtc), clock24)}`;
 }
 
 /** Which clock a mission keeps. */
