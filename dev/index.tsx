@@ -1,16 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { App } from '@/app/App';
 import { createServices } from '@/services/services';
+import { openBrowserDatabase } from './browserDatabase';
 import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserHardware';
 import { createBrowserNotifier } from './browserNotifier';
+import { seedSampleMissions } from './sampleMissions';
 import { createBrowserSharedStore } from './browserSharedStore';
 
 const services = createServices({
   clock: () => Date.now(),
   settingsStorage: AsyncStorage,
-  openDatabase: openDatabaseAsync,
+  openDatabase: openBrowserDatabase,
   notifier: createBrowserNotifier(),
   openSystemSetting,
   playFinishHaptic,
@@ -18,4 +19,5 @@ const services = createServices({
   sharedStore: createBrowserSharedStore(),
 });
 
+void seedSampleMissions(services.missions);
 registerRootComponent(() => <App services={services} />);

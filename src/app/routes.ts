@@ -8,6 +8,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type ClockStackParams = {
   Clock: undefined;
+  Missions: undefined;
+  NewMission: undefined;
+  Mission: { missionId: string };
+  EditMission: { missionId: string };
 };
 
 export type SettingsStackParams = {
@@ -31,7 +35,16 @@ export const LINKING: LinkingOptions<TabParams> = {
   prefixes: ['othernoon://'],
   config: {
     screens: {
-      ClockTab: { initialRouteName: 'Clock', screens: { Clock: 'clock' } },
+      ClockTab: {
+        initialRouteName: 'Clock',
+        screens: {
+          Clock: 'clock',
+          Missions: 'missions',
+          NewMission: 'missions/new',
+          Mission: 'missions/:missionId',
+          EditMission: 'missions/:missionId/edit',
+        },
+      },
       SettingsTab: {
         initialRouteName: 'Settings',
         screens: { Settings: 'settings', About: 'settings/about' },

@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ClockScreen } from './clock/ClockScreen';
+import { EditMissionScreen } from './missions/EditMissionScreen';
+import { MissionScreen } from './missions/MissionScreen';
+import { MissionsScreen } from './missions/MissionsScreen';
+import { NewMissionScreen } from './missions/NewMissionScreen';
 import type { StackParams } from './routes';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
@@ -14,6 +18,10 @@ export function ClockStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
       <Stack.Screen name="Clock" component={ClockScreen} />
+      <Stack.Screen name="Missions" component={MissionsScreen} />
+      <Stack.Screen name="NewMission" component={NewMissionScreen} />
+      <Stack.Screen name="Mission" component={MissionScreen} />
+      <Stack.Screen name="EditMission" component={EditMissionScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,14 +8,16 @@ import { RoundButton } from '@/components/controls/RoundButton';
 import { HourModeControl } from '@/components/forms/HourModeControl';
 import { AccuracyBanner } from '@/components/layouts/AccuracyBanner';
 import { SkyPage } from '@/components/layouts/SkyPage';
+import { MissionsRow } from '@/components/missions/MissionsRow';
 import { ExplanationDialog } from '@/components/modals/ExplanationDialog';
 import { ViewTicker } from '@/contexts/screenTickers';
 import { useChangeSettings } from '@/contexts/settings';
 import { explainMeanTime } from '@/format/explanations';
 import { useChosenClock, useMsUntilFaceSecond } from '@/hooks/useClock';
 import type { HourMode } from '@/models/hourMode';
+import type { ScreenProps } from '../routes';
 
-export function ClockScreen(): ReactElement {
+export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement {
   const clock = useChosenClock();
   const msUntilChange = useMsUntilFaceSecond(clock);
   const changeSettings = useChangeSettings();
@@ -44,6 +46,7 @@ export function ClockScreen(): ReactElement {
         <Readings clock={clock} />
         <HourModeControl value={clock.hourMode} onChange={setHourMode} />
         <LongitudeControl key={clock.planet} planet={clock.planet} />
+        <MissionsRow onPress={() => navigation.navigate('Missions')} />
       </SkyPage>
       {isExplaining && (
         <ExplanationDialog
