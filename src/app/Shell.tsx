@@ -3,6 +3,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { NoticeBar } from '@/components/navigation/NoticeBar';
+import { SessionHost } from '@/components/timer/SessionHost';
 import { useIsDialogOpen } from '@/contexts/dialogs';
 import { LINKING } from './routes';
 import { Tabs } from './Tabs';
@@ -28,6 +29,7 @@ export function Shell(): ReactElement {
       <BehindDialogs>
         <Tabs />
       </BehindDialogs>
+      <SessionHost />
       <NoticeBar />
     </NavigationContainer>
   );

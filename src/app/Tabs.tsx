@@ -5,8 +5,9 @@ import {
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/controls/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
+import { TimerTabIcon } from '@/components/timer/TimerTabIcon';
 import type { TabParams } from './routes';
-import { ClockStack, SettingsStack } from './stacks';
+import { ClockStack, SettingsStack, TimerStack } from './stacks';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -22,6 +23,15 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="ClockTab" component={ClockStack} options={tab('Clock', 'clock-outline')} />
+      <Tab.Screen
+        name="TimerTab"
+        component={TimerStack}
+        options={{
+          title: 'Timer',
+          headerShown: false,
+          tabBarIcon: ({ color }) => <TimerTabIcon color={color} />,
+        }}
+      />
       <Tab.Screen
         name="SettingsTab"
         component={SettingsStack}

@@ -14,6 +14,13 @@ export type ClockStackParams = {
   EditMission: { missionId: string };
 };
 
+export type TimerStackParams = {
+  Timer: undefined;
+  Presets: undefined;
+  NewPreset: undefined;
+  EditPreset: { presetId: string };
+};
+
 export type SettingsStackParams = {
   Settings: undefined;
   About: undefined;
@@ -21,10 +28,11 @@ export type SettingsStackParams = {
 
 export type TabParams = {
   ClockTab: NavigatorScreenParams<ClockStackParams> | undefined;
+  TimerTab: NavigatorScreenParams<TimerStackParams> | undefined;
   SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
 };
 
-export type StackParams = ClockStackParams & SettingsStackParams;
+export type StackParams = ClockStackParams & TimerStackParams & SettingsStackParams;
 
 export type ScreenProps<Name extends keyof StackParams> = CompositeScreenProps<
   NativeStackScreenProps<StackParams, Name>,
@@ -43,6 +51,15 @@ export const LINKING: LinkingOptions<TabParams> = {
           NewMission: 'missions/new',
           Mission: 'missions/:missionId',
           EditMission: 'missions/:missionId/edit',
+        },
+      },
+      TimerTab: {
+        initialRouteName: 'Timer',
+        screens: {
+          Timer: 'timer',
+          Presets: 'timer/presets',
+          NewPreset: 'timer/presets/new',
+          EditPreset: 'timer/presets/:presetId',
         },
       },
       SettingsTab: {

@@ -8,6 +8,10 @@ import { NewMissionScreen } from './missions/NewMissionScreen';
 import type { StackParams } from './routes';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { EditPresetScreen } from './timer/EditPresetScreen';
+import { NewPresetScreen } from './timer/NewPresetScreen';
+import { PresetsScreen } from './timer/PresetsScreen';
+import { TimerScreen } from './timer/TimerScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -22,6 +26,17 @@ export function ClockStack(): ReactElement {
       <Stack.Screen name="NewMission" component={NewMissionScreen} />
       <Stack.Screen name="Mission" component={MissionScreen} />
       <Stack.Screen name="EditMission" component={EditMissionScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function TimerStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Screen name="Timer" component={TimerScreen} />
+      <Stack.Screen name="Presets" component={PresetsScreen} />
+      <Stack.Screen name="NewPreset" component={NewPresetScreen} />
+      <Stack.Screen name="EditPreset" component={EditPresetScreen} />
     </Stack.Navigator>
   );
 }

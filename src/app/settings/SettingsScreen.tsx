@@ -5,6 +5,7 @@ import { OutlinedGroup } from '@/components/layouts/OutlinedGroup';
 import { Page } from '@/components/layouts/Page';
 import { ScrollBody } from '@/components/layouts/ScrollBody';
 import { LinkCard } from '@/components/lists/LinkCard';
+import { KeepAwakeSetting } from '@/components/timer/KeepAwakeSetting';
 import { useChangeSettings, useSettings } from '@/contexts/settings';
 import { formatDayLength, formatStretchedSecond, HOUR_MODE_NAMES } from '@/format/clock';
 import type { ScreenProps } from '../routes';
@@ -54,6 +55,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(clock24) => change({ clock24 })}
           />
         </OutlinedGroup>
+        <KeepAwakeSetting />
         <OutlinedGroup legend="Theme">
           <Segmented
             label="Theme"
