@@ -1,7 +1,11 @@
 import { SKY } from '@/constants/colors';
 import type { DialContent, WidgetContent } from '@/format/widgetContent';
+import type { Appearance } from '@/models/appearance';
+import { remainingMs, type SessionLength } from '@/models/session';
 import { DIAL_FACE, dialAngleDeg, dialGlobeShare, MEAN_TIME_HAND, TRUE_TIME_HAND } from './dial';
 import { drawGlobe, drawNightSide, type GlobeView } from './globe';
+import { drawOrbitDiagram } from './orbit';
+import { drawRingProgress, drawRingTrack } from './progressRing';
 import { centredDrawing, type Drawing, type Shape } from './shapes';
 
 function scaleLayer({ shapes }: Drawing, factor: number): Shape {
@@ -25,6 +29,19 @@ function drawDial({ planet, appearance, longitudeEastDeg, reading }: DialContent
     scaleLayer(drawNightSide(view, reading), dialGlobeShare(planet)),
     rotateHand(TRUE_TIME_HAND, reading.trueHours),
     rotateHand(MEAN_TIME_HAND, reading.meanHours),
+  ]);
+}
+
+function drawTimer(
+  { planet, planetMinutes }: SessionLength,
+  appearance: Appearance,
+  remainingFraction: number,
+  isPaused: boolean,
+): Drawing {
+  return centredDrawing([
+    ...drawRingTrack(planet, planetMinutes).shapes,
+    scaleLayer(drawGlobe({ planet, appearance, detail: 'large' }), dialGlobeShare(planet)),
+    ...drawRingProgress(planetMinutes, remainingFraction * 360, isPaused).shapes,
   ]);
 }
 
@@ -52,7 +69,18 @@ export function drawWidgetPicture(content: WidgetContent): Drawing {
       return drawEmptyDial();
     case 'dial':
       return drawDial(content);
-    default:
-      return drawGlobe({ planet: content.planet, appearance: content.appearance, detail: 'large' });
+    case 'orbit':
+      return drawOrbitDiagram(content.planet, content.utcMs, (planet) =>
+        drawGlobe({ planet, appearance: content.appearance, detail: 'small' }),
+      );
+    case 'idle':
+    case 'finished':
+      return drawTimer(content.plan, content.appearance, 1, false);
+    case 'running':
+    case 'paused': {
+      const { session, appearance, utcMs } = content;
+      const remainingFraction = remainingMs(session, utcMs) / session.earthLengthMs;
+      return drawTimer(session, appearance, remainingFraction, content.state === 'paused');
+    }
   }
 }
