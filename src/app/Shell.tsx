@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { NoticeBar } from '@/components/navigation/NoticeBar';
 import { SessionHost } from '@/components/timer/SessionHost';
 import { useIsDialogOpen } from '@/contexts/dialogs';
+import { useWidgetSync } from '@/hooks/useWidgetSync';
 import { LINKING } from './routes';
 import { Tabs } from './Tabs';
 import { navigationTheme } from './theme';
@@ -21,6 +22,12 @@ function BehindDialogs({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** A component of its own, so that a foreground change does not re-render the navigators. */
+function WidgetSync(): null {
+  useWidgetSync();
+  return null;
+}
+
 export function Shell(): ReactElement {
   const paper = useTheme();
   const theme = useMemo(() => navigationTheme(paper), [paper]);
@@ -30,6 +37,7 @@ export function Shell(): ReactElement {
         <Tabs />
       </BehindDialogs>
       <SessionHost />
+      <WidgetSync />
       <NoticeBar />
     </NavigationContainer>
   );

@@ -5,9 +5,10 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PlanetParams } from '@/hooks/usePlanetParam';
 
 export type ClockStackParams = {
-  Clock: undefined;
+  Clock: PlanetParams;
   Missions: undefined;
   NewMission: undefined;
   Mission: { missionId: string };
@@ -23,6 +24,8 @@ export type TimerStackParams = {
 
 export type SettingsStackParams = {
   Settings: undefined;
+  Widgets: undefined;
+  WidgetEditor: { id?: string } | undefined;
   About: undefined;
 };
 
@@ -64,7 +67,12 @@ export const LINKING: LinkingOptions<TabParams> = {
       },
       SettingsTab: {
         initialRouteName: 'Settings',
-        screens: { Settings: 'settings', About: 'settings/about' },
+        screens: {
+          Settings: 'settings',
+          Widgets: 'settings/widgets',
+          WidgetEditor: 'settings/widgets/edit',
+          About: 'settings/about',
+        },
       },
     },
   },

@@ -8,6 +8,8 @@ import { NewMissionScreen } from './missions/NewMissionScreen';
 import type { StackParams } from './routes';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { WidgetEditorScreen } from './settings/WidgetEditorScreen';
+import { WidgetsScreen } from './settings/WidgetsScreen';
 import { EditPresetScreen } from './timer/EditPresetScreen';
 import { NewPresetScreen } from './timer/NewPresetScreen';
 import { PresetsScreen } from './timer/PresetsScreen';
@@ -45,6 +47,8 @@ export function SettingsStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Widgets" component={WidgetsScreen} />
+      <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

@@ -14,10 +14,12 @@ import { ViewTicker } from '@/contexts/screenTickers';
 import { useChangeSettings } from '@/contexts/settings';
 import { explainMeanTime } from '@/format/explanations';
 import { useChosenClock, useMsUntilFaceSecond } from '@/hooks/useClock';
+import { usePlanetParam } from '@/hooks/usePlanetParam';
 import type { HourMode } from '@/models/hourMode';
 import type { ScreenProps } from '../routes';
 
 export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement {
+  usePlanetParam();
   const clock = useChosenClock();
   const msUntilChange = useMsUntilFaceSecond(clock);
   const changeSettings = useChangeSettings();

@@ -65,6 +65,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </OutlinedGroup>
         <LinkCard
+          icon="widgets-outline"
+          title="Widgets"
+          description="Dials, orbits and timers for your Home Screen"
+          onPress={() => navigation.navigate('Widgets')}
+        />
+        <LinkCard
           icon="information-outline"
           title="About Othernoon"
           description="Method, accuracy, sources and privacy"
