@@ -48,5 +48,6 @@ const styles = {
   title: { fontFamily: FONT.bold, color: SKY.bright },
   value: { fontFamily: FONT.bold, color: SKY.bright },
   body: { fontFamily: FONT.regular, color: SKY.label },
+  message: { fontFamily: FONT.regular, color: SKY.label },
   caption: { fontFamily: FONT.regular, color: SKY.accent },
 } as const;

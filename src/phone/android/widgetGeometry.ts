@@ -11,7 +11,7 @@ const WIDE_PICTURE_FRACTION = 0.44;
 const MAX_WIDE_COLUMN_WIDTH_DP = 260;
 const MIN_PICTURE_SIZE_DP = 28;
 /** In the small layout, optional rows may fill this fraction of the height. */
-const SMALL_TEXT_FRACTION = 0.5;
+const SMALL_TEXT_FRACTION = 0.45;
 /** Text grows in proportion when its column exceeds these sizes. */
 const BASE_COLUMN_WIDTH_DP = 136;
 const BASE_WIDE_HEIGHT_DP = 140;
