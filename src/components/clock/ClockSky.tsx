@@ -5,11 +5,12 @@ import { Text } from 'react-native-paper';
 import { isGiant, PLANET_IDS } from '@/astronomy';
 import { SKY } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
+import { computeStripLayout } from '@/drawing/strip';
 import type { ChosenClock } from '@/hooks/useClock';
 import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon, type IconName } from '../controls/Icon';
-import { PlanetStrip, STRIP_HEIGHT_PT } from '../sky/PlanetStrip';
+import { PlanetStrip } from '../sky/PlanetStrip';
 import { Dial, DIAL_MARGIN_PT } from './Dial';
 import { StripTime } from './StripTime';
 
@@ -40,10 +41,10 @@ function Key({
 export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
   const [planet, selectPlanet] = useSelectedPlanet();
   const { isWide, widthPt, heightPt } = useSkySize();
-  const roomPt = isWide
-    ? heightPt - STRIP_HEIGHT_PT - 2 * (DIAL_MARGIN_PT + SPACE.gutter)
+  const availablePt = isWide
+    ? heightPt - computeStripLayout(widthPt).heightPt - 2 * (DIAL_MARGIN_PT + SPACE.gutter)
     : heightPt * PHONE_DIAL_SHARE;
-  const dialPt = Math.round(Math.max(MIN_DIAL_PT, Math.min(roomPt, widthPt - SIDE_LABELS_PT)));
+  const dialPt = Math.round(Math.max(MIN_DIAL_PT, Math.min(availablePt, widthPt - SIDE_LABELS_PT)));
 
   const swipe = useMemo(
     () =>

@@ -1,48 +1,85 @@
-import type { ComponentType, ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { PLANET_IDS, planetName, type PlanetId } from '@/astronomy';
-import { SKY } from '@/constants/colors';
-import { Planet } from './Planet';
+import {
+  createRef,
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { DerivedValue } from 'react-native-reanimated';
+import { byPlanet, PLANET_IDS, type PlanetId } from '@/astronomy';
+import { modulo } from '@/astronomy/math';
+import { computeStripLayout } from '@/drawing/strip';
+import { useStripMotion } from '@/hooks/useStripMotion';
+import { bindKeys } from '../controls/keys';
+import { StripCell, type StripCellProps } from './StripCell';
 
-export const STRIP_HEIGHT_PT = 76;
-
-interface Props {
+interface Props extends Pick<StripCellProps, 'Caption'> {
   selected: PlanetId;
+  /** Also called during a drag, when the nearest planet changes. Must be memoized. */
   onSelect: (planet: PlanetId) => void;
   widthPt: number;
-  /** The words under a planet. A component, so that it can tick without redrawing the strip. */
-  Caption: ComponentType<{ planet: PlanetId }>;
+  /** Renders content below the strip that animates with its `position`. */
+  children?: (position: DerivedValue<number>) => ReactNode;
 }
 
-export function PlanetStrip({ selected, onSelect, widthPt, Caption }: Props): ReactElement {
+export function PlanetStrip({
+  selected,
+  onSelect,
+  widthPt,
+  Caption,
+  children,
+}: Props): ReactElement {
+  const layout = useMemo(() => computeStripLayout(widthPt), [widthPt]);
+  const { position, dragGesture, isDragging } = useStripMotion(selected, onSelect, layout);
+  const [cellRefs] = useState(() => byPlanet(() => createRef<View>()));
+
+  const handlePress = useCallback(
+    (planet: PlanetId) => {
+      if (!isDragging.get()) onSelect(planet);
+    },
+    [isDragging, onSelect],
+  );
+
+  const moveSelection = (indexDelta: number): void => {
+    const planet =
+      PLANET_IDS[modulo(PLANET_IDS.indexOf(selected) + indexDelta, PLANET_IDS.length)]!;
+    onSelect(planet);
+    cellRefs[planet].current?.focus();
+  };
+
   return (
-    <View role="radiogroup" aria-label="Planet" style={[styles.strip, { width: widthPt }]}>
-      {PLANET_IDS.map((planet) => (
-        <Pressable
-          key={planet}
-          testID={`planet-${planet}`}
-          role="radio"
-          aria-checked={planet === selected}
-          aria-label={planetName(planet)}
-          onPress={() => onSelect(planet)}
-          style={styles.cell}
+    <>
+      <GestureDetector gesture={dragGesture} touchAction="pan-y">
+        <View
+          role="radiogroup"
+          aria-label="Planet"
+          collapsable={false}
+          {...bindKeys({
+            ArrowLeft: () => moveSelection(-1),
+            ArrowUp: () => moveSelection(-1),
+            ArrowRight: () => moveSelection(1),
+            ArrowDown: () => moveSelection(1),
+          })}
+          style={{ width: widthPt, height: layout.heightPt }}
         >
-          <View style={styles.planet}>
-            <Planet planet={planet} sizePt={planet === selected ? 42 : 26} />
-          </View>
-          <Text variant="bodySmall" style={styles.caption}>
-            <Caption planet={planet} />
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+          {PLANET_IDS.map((planet) => (
+            <StripCell
+              key={planet}
+              ref={cellRefs[planet]}
+              planet={planet}
+              isSelected={planet === selected}
+              onPress={handlePress}
+              layout={layout}
+              position={position}
+              Caption={Caption}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {children?.(position)}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', height: STRIP_HEIGHT_PT },
-  cell: { flex: 1, alignItems: 'center' },
-  planet: { flex: 1, justifyContent: 'center' },
-  caption: { color: SKY.label },
-});
