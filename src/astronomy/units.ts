@@ -5,6 +5,7 @@ export const SEC_PER_DAY = 86_400;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
+export const DAYS_PER_YEAR = 365.25;
 export const DAYS_PER_CENTURY = 36_525;
 export const DEG_PER_HOUR = 15;
 export const RAD_PER_DEG = Math.PI / 180;

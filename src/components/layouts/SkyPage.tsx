@@ -17,19 +17,32 @@ export function SkyPage({ sky, footer, children, ...page }: Props): ReactElement
   const { isWide, widthPt, heightPt } = useSkySize();
   return (
     <Page {...page}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isWide && styles.wideContent]}
-      >
-        <Sky style={isWide && [styles.wideSky, { width: widthPt, minHeight: heightPt }]}>{sky}</Sky>
-        <View style={isWide ? styles.wideReadings : styles.readings}>{children}</View>
-      </ScrollView>
-      {footer}
+      <View style={[styles.fill, isWide && styles.wideRow]}>
+        {isWide && (
+          <View style={{ width: widthPt }}>
+            <ScrollView contentContainerStyle={styles.wideSkyContent}>
+              <Sky style={[styles.wideSky, { minHeight: heightPt }]}>{sky}</Sky>
+            </ScrollView>
+          </View>
+        )}
+        <View style={[styles.fill, isWide && styles.wideColumn]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={isWide && styles.wideScroll}
+            contentContainerStyle={styles.content}
+          >
+            {!isWide && <Sky>{sky}</Sky>}
+            <View style={isWide ? styles.wideReadings : styles.readings}>{children}</View>
+          </ScrollView>
+          {footer}
+        </View>
+      </View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { flexGrow: 1 },
   readings: {
     flexGrow: 1,
@@ -40,15 +53,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: 10,
   },
-  wideContent: {
+  wideRow: {
     flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'center',
     width: '100%',
     maxWidth: PAGE_MAX_WIDTH_PT,
     gap: SPACE.section,
-    padding: SPACE.section,
+    paddingHorizontal: SPACE.section,
   },
+  wideSkyContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.section },
+  wideColumn: { justifyContent: 'center' },
+  wideScroll: { flexGrow: 0 },
   wideSky: { borderRadius: RADIUS.panel },
-  wideReadings: { flex: 1, gap: SPACE.wideGap },
+  wideReadings: { gap: SPACE.wideGap, paddingVertical: SPACE.wideGap },
 });
