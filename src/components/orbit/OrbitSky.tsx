@@ -1,0 +1,116 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { isGiant, planetName, type PlanetId } from '@/astronomy';
+import { SKY } from '@/constants/colors';
+import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
+import type { OrbitScale } from '@/drawing/orbit';
+import { computeDiagramMetrics, type DiagramMetrics } from '@/drawing/orbitScene';
+import { computeStripLayout } from '@/drawing/strip';
+import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
+import { useSkySize } from '@/hooks/useSkySize';
+import { Icon } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
+import { PlanetStrip } from '../sky/PlanetStrip';
+import { OrbitDiagram } from './OrbitDiagram';
+import { ScaleBars } from './ScaleBars';
+
+const MIN_DIAGRAM_HEIGHT_PT = 230;
+const PHONE_HEIGHT_FRACTION = 0.46;
+const SCALE_NAMES: Record<OrbitScale, string> = { true: 'True scale', compressed: 'Compressed' };
+
+function PlanetName({ planet }: { planet: PlanetId }): string {
+  return planetName(planet);
+}
+
+function useDiagramMetrics(): DiagramMetrics {
+  const { isWide, widthPt, heightPt } = useSkySize();
+  return useMemo(() => {
+    const availablePt = isWide
+      ? heightPt - computeStripLayout(widthPt).heightPt - TOUCH_TARGET_PT
+      : Math.min(widthPt, heightPt * PHONE_HEIGHT_FRACTION);
+    return computeDiagramMetrics(widthPt, Math.floor(Math.max(MIN_DIAGRAM_HEIGHT_PT, availablePt)));
+  }, [isWide, widthPt, heightPt]);
+}
+
+interface ScaleToggleProps {
+  scale: OrbitScale;
+  onChange: (scale: OrbitScale) => void;
+}
+
+function ScaleToggle({ scale, onChange }: ScaleToggleProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityHint="Switches between the true and the compressed scale"
+      rippleColor={`${SKY.accent}33`}
+      onPress={() => onChange(scale === 'true' ? 'compressed' : 'true')}
+      style={styles.toggle}
+    >
+      <View style={styles.chip}>
+        <Icon name="swap-horizontal" color={SKY.accent} size={16} />
+        <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={styles.chipLabel}>
+          {SCALE_NAMES[scale]}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function OrbitSky(): ReactElement {
+  const [planet, selectPlanet] = useSelectedPlanet();
+  const [giantScale, setGiantScale] = useState<OrbitScale>('compressed');
+  const metrics = useDiagramMetrics();
+
+  return (
+    <>
+      <PlanetStrip
+        selected={planet}
+        onSelect={selectPlanet}
+        widthPt={metrics.widthPt}
+        Caption={PlanetName}
+      >
+        {(position) => (
+          <OrbitDiagram
+            planet={planet}
+            position={position}
+            giantScale={giantScale}
+            metrics={metrics}
+          />
+        )}
+      </PlanetStrip>
+      <View style={styles.legend}>
+        <ScaleBars planet={planet} giantScale={giantScale} radiusPt={metrics.radiusPt} />
+        {isGiant(planet) ? (
+          <ScaleToggle scale={giantScale} onChange={setGiantScale} />
+        ) : (
+          <Text variant="bodySmall" maxFontSizeMultiplier={1.2} style={styles.scaleName}>
+            {SCALE_NAMES.true}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    height: TOUCH_TARGET_PT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.gutter,
+  },
+  scaleName: { color: SKY.label },
+  toggle: { height: TOUCH_TARGET_PT, justifyContent: 'center', borderRadius: RADIUS.pill },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.tight,
+    borderWidth: 1,
+    borderColor: SKY.track,
+    borderRadius: RADIUS.pill,
+  },
+  chipLabel: { color: SKY.accent },
+});
