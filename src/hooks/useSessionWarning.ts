@@ -10,7 +10,7 @@ export interface SessionWarning {
   action: { label: string; onPress: () => void };
 }
 
-/** The most severe storage or alert problem of the active session, or null. */
+/** The most severe problem with the session storage or alert, or null. */
 export function useSessionWarning(): SessionWarning | null {
   const { sessionRunner, device } = useServices();
   const notify = useNotify();

@@ -3,9 +3,11 @@ import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { useCollection } from '@/hooks/useCollection';
 import { useSessionActions } from '@/hooks/useSessionActions';
+import { useSessionWarning } from '@/hooks/useSessionWarning';
 import { useStartConfirmation } from '@/hooks/useStartConfirmation';
 import type { HourMode } from '@/models/hourMode';
 import { planOf } from '@/models/preset';
+import { Banner } from '../layouts/Banner';
 import { Page } from '../layouts/Page';
 import { RecordList } from '../lists/RecordList';
 import { PresetCard } from './PresetCard';
@@ -28,6 +30,7 @@ interface Props {
 export function PresetsPage({ title, onAdd, onEdit }: Props): ReactElement {
   const presets = useCollection(useServices().presets);
   const hourMode = useSettings((settings) => settings.hourMode);
+  const warning = useSessionWarning();
   const { tryStartSession } = useSessionActions();
   const { requestStart, confirmation } = useStartConfirmation(tryStartSession);
 
@@ -38,6 +41,7 @@ export function PresetsPage({ title, onAdd, onEdit }: Props): ReactElement {
         subtitle={SUBTITLES[hourMode]}
         records={presets}
         noun="timer"
+        header={presets.status === 'ready' && warning && <Banner {...warning} />}
         renderCard={(preset) => {
           const plan = planOf(preset, hourMode);
           return (
