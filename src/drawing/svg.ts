@@ -33,7 +33,7 @@ export function svgNodes(drawing: Drawing, idPrefix: string): SvgNode[] {
     return reference(d, {
       tag: 'clipPath',
       attributes: {},
-      children: [{ tag: 'path', attributes: { d } }],
+      children: [{ tag: 'path', attributes: { d, clipRule: 'evenodd' } }],
     });
   }
 

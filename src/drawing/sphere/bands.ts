@@ -1,0 +1,62 @@
+import { cosDeg, sinDeg } from '@/astronomy/math';
+import { seededRandom } from '../random';
+import type { Shape } from '../shapes';
+import type { Camera } from './camera';
+import { mixColors } from './color';
+import { drawDisc, SPHERE_RADIUS } from './disc';
+
+/** Colours by latitude, ascending from −90 to 90. */
+export type BandProfile = readonly (readonly [latitudeDeg: number, color: string])[];
+
+const BAND_WIDTH_DEG = 2;
+
+/** One gradient. Exact for a camera over the equator, and close enough for any small globe. */
+export function drawStraightBands(camera: Camera, profile: BandProfile): Shape {
+  return drawDisc({
+    kind: 'linearGradient',
+    x1: 0,
+    y1: SPHERE_RADIUS,
+    x2: 0,
+    y2: -SPHERE_RADIUS,
+    stops: profile.map(([latitudeDeg, color]) => [
+      (1 + sinDeg(Math.max(-90, latitudeDeg - camera.latitudeDeg))) / 2,
+      color,
+    ]),
+  });
+}
+
+/** Fills all that is visible north of `latitudeDeg`. The camera must be north of the equator. */
+export function drawNorthCap(camera: Camera, latitudeDeg: number, fill: string): Shape {
+  const rx = SPHERE_RADIUS * cosDeg(latitudeDeg);
+  const ry = rx * sinDeg(camera.latitudeDeg);
+  const height = SPHERE_RADIUS * sinDeg(latitudeDeg);
+  const limbY = -height / cosDeg(camera.latitudeDeg);
+  if (limbY >= SPHERE_RADIUS) return drawDisc(fill);
+  if (limbY <= -SPHERE_RADIUS) {
+    return { kind: 'ellipse', cx: 0, cy: -height * cosDeg(camera.latitudeDeg), rx, ry, fill };
+  }
+  const x = Math.sqrt(SPHERE_RADIUS ** 2 - limbY ** 2).toFixed(3);
+  const y = limbY.toFixed(3);
+  const isNorthern = latitudeDeg > 0;
+  const parallelArc = `A${rx.toFixed(3)} ${ry.toFixed(3)} 0 ${Number(isNorthern)} 0 ${x} ${y}`;
+  const limbArc = `A${SPHERE_RADIUS} ${SPHERE_RADIUS} 0 ${Number(!isNorthern)} 0 -${x} ${y}`;
+  return { kind: 'path', d: `M-${x} ${y}${parallelArc}${limbArc}Z`, fill };
+}
+
+function sampleProfile(profile: BandProfile, latitudeDeg: number): string {
+  const northIndex = profile.findIndex((stop) => stop[0] > latitudeDeg);
+  const [southDeg, southColor] = profile[northIndex - 1]!;
+  const [northDeg, northColor] = profile[northIndex]!;
+  return mixColors(southColor, northColor, (latitudeDeg - southDeg) / (northDeg - southDeg));
+}
+
+/** Narrow bands that follow the parallels, each darkened at random by up to `contrast` (0 to 1). */
+export function drawCurvedBands(camera: Camera, profile: BandProfile, contrast: number): Shape[] {
+  const random = seededRandom(1655);
+  const southDeg = camera.latitudeDeg - 90 - BAND_WIDTH_DEG / 2;
+  return Array.from({ length: Math.floor((90 - southDeg) / BAND_WIDTH_DEG) }, (_, index) => {
+    const latitudeDeg = southDeg + index * BAND_WIDTH_DEG;
+    const color = mixColors(sampleProfile(profile, latitudeDeg), '#000000', random() * contrast);
+    return drawNorthCap(camera, latitudeDeg, color);
+  });
+}

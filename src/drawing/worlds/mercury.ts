@@ -1,0 +1,55 @@
+import type { Shape } from '../shapes';
+import type { Camera } from '../sphere/camera';
+import { drawContours } from '../sphere/contours';
+import { drawDisc } from '../sphere/disc';
+import { drawRelief, scatterCraters, type Crescent, type RoundFeature } from '../sphere/relief';
+import maps from './data/mercury.json';
+import type { World, WorldOptions } from './world';
+
+const BASINS: readonly RoundFeature[] = [
+  [87.9, -32.9, 8.4], // Rembrandt
+  [-124.2, -20.9, 7.4], // Beethoven
+  [-178.1, -44.7, 5], // Dostoevskij
+  [-152.2, 48.1, 4.7], // Shakespeare
+  [-164.6, -16.2, 4.2], // Tolstoj
+  [-76.3, -20.4, 4], // Raphael
+  [-36.6, -1.3, 3.7], // Homer
+  [57.4, 27.7, 3.6], // Rachmaninoff
+  [57.4, 27.7, 1.7], // Its peak ring
+  [119.1, 27.1, 3], // Raditladi
+  [169.4, 7.8, 2.8], // Mozart
+];
+
+const CRATER_FIELD = {
+  seed: 1974,
+  count: 620,
+  minRadiusDeg: 0.65,
+  maxRadiusDeg: 3.4,
+  maxLatitudeDeg: 90,
+};
+
+const CRATER_SHADING: readonly Crescent[] = [
+  { bulges: [1, -0.85], color: '#3A3632', opacity: 0.13 },
+  { bulges: [1, 0.55], color: '#26221F', opacity: 0.34 },
+  { bulges: [-0.75, -1.05], color: '#FFF8EA', opacity: 0.36 },
+];
+
+function drawCraters(camera: Camera): Shape[] {
+  return drawRelief(camera, [...BASINS, ...scatterCraters(CRATER_FIELD)], CRATER_SHADING);
+}
+
+export function createMercury({ detail }: WorldOptions): World {
+  const map = maps[detail];
+  return {
+    defaultLongitudeEastDeg: 178,
+    viewLatitudeDeg: 8,
+    shadowColor: '#14110F',
+    drawSurface: (camera) => [
+      drawDisc('#ABA295'),
+      ...drawContours(camera, map.dark, { color: '#6B665F', coreColor: '#4A4C54', opacity: 0.7 }),
+      ...drawContours(camera, map.plains, { color: '#D6BE98', opacity: 0.7 }),
+      ...(detail === 'large' ? drawCraters(camera) : drawRelief(camera, BASINS, CRATER_SHADING)),
+      ...drawContours(camera, map.rays, { color: '#F7F5EE', opacity: 0.66 }),
+    ],
+  };
+}
