@@ -1,7 +1,7 @@
 import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { loadAsync } from 'expo-font';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ICON_FONT } from '@/components/controls/Icon';
 import { FONT } from '@/constants/layout';
@@ -16,7 +16,15 @@ import { Themed } from './Themed';
 
 const FONTS = { [FONT.regular]: Nunito_400Regular, [FONT.bold]: Nunito_700Bold, ...ICON_FONT };
 
-export function App({ services }: { services: Services }): ReactElement | null {
+interface Props {
+  services: Services;
+}
+
+/** Also wraps Android's widget configuration screen, which is a separate React root. */
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<Props>): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -35,14 +43,20 @@ export function App({ services }: { services: Services }): ReactElement | null {
           <DialogCountProvider>
             <TimeTravelProvider>
               <Themed>
-                <Recovery>
-                  <Shell />
-                </Recovery>
+                <Recovery>{children}</Recovery>
               </Themed>
             </TimeTravelProvider>
           </DialogCountProvider>
         </NoticeProvider>
       </ServicesContext>
     </GestureHandlerRootView>
+  );
+}
+
+export function App({ services }: Props): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <Shell />
+    </AppProviders>
   );
 }

@@ -16,13 +16,21 @@ interface Props extends PageProps, ScrollBodyProps {
   preview?: ReactNode;
 }
 
+export function FormFooter({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      <Divider />
+      <View style={styles.footer}>{children}</View>
+    </>
+  );
+}
+
 /** Fields that scroll over a fixed Cancel and Save. */
 export function FormPage({ title, actions, exit, onSave, preview, ...body }: Props): ReactElement {
   return (
     <Page title={title} actions={actions}>
       <ScrollBody {...body} />
-      <Divider />
-      <View style={styles.footer}>
+      <FormFooter>
         {exit.failure === null ? preview : <Banner tone="error" message={exit.failure} />}
         <ButtonRow
           buttons={[
@@ -30,7 +38,7 @@ export function FormPage({ title, actions, exit, onSave, preview, ...body }: Pro
             { label: 'Save', onPress: onSave, disabled: exit.isBusy, testID: 'form-save' },
           ]}
         />
-      </View>
+      </FormFooter>
       {exit.question && (
         <ConfirmDialog
           title="Discard your changes?"

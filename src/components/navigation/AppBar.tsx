@@ -13,10 +13,21 @@ export interface AppBarProps {
   actions?: ReactNode;
 }
 
-export function AppBar({ title, actions }: AppBarProps): ReactElement {
+export function AppBar(props: AppBarProps): ReactElement {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isStackRoot = useNavigationState((state) => state.routes[0]?.key === key);
+  return (
+    <StandaloneAppBar {...props} onBack={isStackRoot ? undefined : () => navigation.goBack()} />
+  );
+}
+
+/** The app bar for a screen outside any navigator. */
+export function StandaloneAppBar({
+  title,
+  actions,
+  onBack,
+}: AppBarProps & { onBack?: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
@@ -28,14 +39,7 @@ export function AppBar({ title, actions }: AppBarProps): ReactElement {
       ]}
     >
       <View style={styles.row}>
-        {!isStackRoot && (
-          <RoundButton
-            icon="arrow-left"
-            label="Back"
-            tone="onDark"
-            onPress={() => navigation.goBack()}
-          />
-        )}
+        {onBack && <RoundButton icon="arrow-left" label="Back" tone="onDark" onPress={onBack} />}
         <Text
           role="heading"
           variant="titleLarge"

@@ -10,7 +10,7 @@ import { MutedText } from '../controls/MutedText';
 import { FigureCard } from '../lists/FigureCard';
 import { Planet } from '../sky/Planet';
 
-function describeWidget({
+export function describeWidget({
   kind,
   planet,
   hourMode,
