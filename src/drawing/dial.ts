@@ -6,7 +6,7 @@ import { arcPath, clockPoint } from './paths';
 import { centredDrawing, type Drawing, type Gradient } from './shapes';
 
 const RING_RADIUS = 90;
-const TWILIGHT = '#E8845A';
+export const TWILIGHT = '#E8845A';
 
 const DAY_TO_NIGHT: Gradient = {
   kind: 'linearGradient',
