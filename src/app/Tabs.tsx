@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/controls/Icon';
 import { TabBar } from '@/components/navigation/TabBar';
 import { TimerTabIcon } from '@/components/timer/TimerTabIcon';
 import type { TabParams } from './routes';
-import { ClockStack, SettingsStack, TimerStack } from './stacks';
+import { ClockStack, OrbitStack, SettingsStack, TimerStack } from './stacks';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -23,6 +23,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="ClockTab" component={ClockStack} options={tab('Clock', 'clock-outline')} />
+      <Tab.Screen name="OrbitTab" component={OrbitStack} options={tab('Orbit', 'orbit')} />
       <Tab.Screen
         name="TimerTab"
         component={TimerStack}

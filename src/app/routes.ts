@@ -15,6 +15,10 @@ export type ClockStackParams = {
   EditMission: { missionId: string };
 };
 
+export type OrbitStackParams = {
+  Orbit: undefined;
+};
+
 export type TimerStackParams = {
   Timer: undefined;
   Presets: undefined;
@@ -31,11 +35,15 @@ export type SettingsStackParams = {
 
 export type TabParams = {
   ClockTab: NavigatorScreenParams<ClockStackParams> | undefined;
+  OrbitTab: NavigatorScreenParams<OrbitStackParams> | undefined;
   TimerTab: NavigatorScreenParams<TimerStackParams> | undefined;
   SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
 };
 
-export type StackParams = ClockStackParams & TimerStackParams & SettingsStackParams;
+export type StackParams = ClockStackParams &
+  OrbitStackParams &
+  TimerStackParams &
+  SettingsStackParams;
 
 export type ScreenProps<Name extends keyof StackParams> = CompositeScreenProps<
   NativeStackScreenProps<StackParams, Name>,
@@ -65,6 +73,7 @@ export const LINKING: LinkingOptions<TabParams> = {
           EditPreset: 'timer/presets/:presetId',
         },
       },
+      OrbitTab: { screens: { Orbit: 'orbit' } },
       SettingsTab: {
         initialRouteName: 'Settings',
         screens: {

@@ -5,6 +5,7 @@ import { EditMissionScreen } from './missions/EditMissionScreen';
 import { MissionScreen } from './missions/MissionScreen';
 import { MissionsScreen } from './missions/MissionsScreen';
 import { NewMissionScreen } from './missions/NewMissionScreen';
+import { OrbitScreen } from './orbit/OrbitScreen';
 import type { StackParams } from './routes';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
@@ -28,6 +29,14 @@ export function ClockStack(): ReactElement {
       <Stack.Screen name="NewMission" component={NewMissionScreen} />
       <Stack.Screen name="Mission" component={MissionScreen} />
       <Stack.Screen name="EditMission" component={EditMissionScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function OrbitStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Screen name="Orbit" component={OrbitScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,12 +10,15 @@ import { AccuracyBanner } from '@/components/layouts/AccuracyBanner';
 import { SkyPage } from '@/components/layouts/SkyPage';
 import { MissionsRow } from '@/components/missions/MissionsRow';
 import { ExplanationDialog } from '@/components/modals/ExplanationDialog';
+import { TimeTravelButton } from '@/components/timeTravel/TimeTravelButton';
+import { TimeTravelPanel } from '@/components/timeTravel/TimeTravelPanel';
 import { ViewTicker } from '@/contexts/screenTickers';
 import { useChangeSettings } from '@/contexts/settings';
 import { explainMeanTime } from '@/format/explanations';
 import { useChosenClock, useMsUntilFaceSecond } from '@/hooks/useClock';
 import { usePlanetParam } from '@/hooks/usePlanetParam';
 import type { HourMode } from '@/models/hourMode';
+import { createDayCycle } from '@/models/timeCycle';
 import type { ScreenProps } from '../routes';
 
 export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement {
@@ -31,14 +34,18 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
       <SkyPage
         title={planetName(clock.planet)}
         actions={
-          <RoundButton
-            icon="information-outline"
-            label="About this clock"
-            tone="onDark"
-            onPress={() => setIsExplaining(true)}
-          />
+          <>
+            <TimeTravelButton />
+            <RoundButton
+              icon="information-outline"
+              label="About this clock"
+              tone="onDark"
+              onPress={() => setIsExplaining(true)}
+            />
+          </>
         }
         sky={<ClockSky clock={clock} />}
+        footer={<TimeTravelPanel cycle={createDayCycle(clock)} />}
       >
         <AccuracyBanner />
         <MeanTime
