@@ -19,6 +19,7 @@ import { computeSweepRad } from './orbitPaths';
 
 const EARTH_MARKER_SCALE = 0.8;
 const LABEL_GAP_PT = 4;
+const FRAME_MARGIN_PT = 8;
 /** Upper bounds for Nunito Bold, in em. */
 const CHARACTER_WIDTH_EM = 0.58;
 const ANGLE_LABEL_WIDTH_EM = 2.3;
@@ -163,8 +164,8 @@ function placeLabels(
     frame: {
       x: 0,
       y: 0,
-      halfWidth: metrics.widthPt / 2 - LABEL_GAP_PT,
-      halfHeight: metrics.heightPt / 2,
+      halfWidth: metrics.widthPt / 2 - FRAME_MARGIN_PT,
+      halfHeight: metrics.heightPt / 2 - FRAME_MARGIN_PT,
     },
     boxes: [sun, earthMarker, planetMarker],
     segments: [

@@ -18,7 +18,7 @@ import { formatCount, formatFixed } from './numbers';
 /** Below this elongation the solar corona degrades radio links. */
 const SOLAR_INTERFERENCE_DEG = 3;
 
-const ALIGNMENT_NAMES: Record<AlignmentKind, string> = {
+export const ALIGNMENT_NAMES: Record<AlignmentKind, string> = {
   conjunction: 'Conjunction',
   opposition: 'Opposition',
   inferiorConjunction: 'Inferior conjunction',
@@ -69,11 +69,6 @@ export function formatAlignment(
     monthAndYear: format(utcMs, 'MMM yyyy'),
     countdown: `${formatDaysUntil(dayCount)} · ${formatLocalTime(utcMs, clock24)}`,
   };
-}
-
-/** "Mars at opposition". */
-export function formatAlignmentTitle(planet: PlanetId, kind: AlignmentKind): string {
-  return `${planetName(planet)} at ${ALIGNMENT_NAMES[kind].toLowerCase()}`;
 }
 
 /** Returns null for Earth, and at an elongation of `SOLAR_INTERFERENCE_DEG` or more. */

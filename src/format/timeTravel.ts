@@ -1,8 +1,10 @@
 import { format } from 'date-fns/format';
+import { nextAlignments, type PlanetId } from '@/astronomy';
 import { DAYS_PER_YEAR, MS_PER_DAY, MS_PER_SEC, SEC_PER_MINUTE } from '@/astronomy/units';
 import { formatDurationInWords } from './duration';
 import { formatLocalDate, formatLocalTime } from './earthTime';
 import { formatCount, formatFixed } from './numbers';
+import { ALIGNMENT_NAMES } from './orbit';
 
 /** In the device's time zone: "13 Oct 2020, 16:26 UTC-7". */
 export function formatZonedInstant(utcMs: number, clock24: boolean): string {
@@ -17,7 +19,15 @@ function formatSpan(spanMs: number): string {
   return formatDurationInWords(spanMs / MS_PER_SEC, SEC_PER_MINUTE);
 }
 
-/** "42 days ahead", "3 h 5 min ago". */
-export function formatTravelOffset(viewUtcMs: number, nowUtcMs: number): string {
-  return `${formatSpan(Math.abs(viewUtcMs - nowUtcMs))} ${viewUtcMs < nowUtcMs ? 'ago' : 'ahead'}`;
+/** "Not live · 42 days ahead", or "Not live · Opposition" at an alignment of `planet`. */
+export function formatTravelStatus(
+  planet: PlanetId,
+  travelUtcMs: number | null,
+  nowUtcMs: number,
+): string {
+  if (travelUtcMs === null) return 'Live · time on Earth';
+  const [alignment] = nextAlignments(planet, travelUtcMs - 1);
+  if (alignment?.utcMs === travelUtcMs) return `Not live · ${ALIGNMENT_NAMES[alignment.kind]}`;
+  const span = formatSpan(Math.abs(travelUtcMs - nowUtcMs));
+  return `Not live · ${span} ${travelUtcMs < nowUtcMs ? 'ago' : 'ahead'}`;
 }

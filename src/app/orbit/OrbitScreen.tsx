@@ -40,8 +40,8 @@ export function OrbitScreen(): ReactElement {
       >
         <AccuracyBanner />
         <DistanceCard planet={planet} />
-        <AlignmentList planet={planet} />
         <InterferenceBanner planet={planet} />
+        <AlignmentList planet={planet} />
         <OrbitFacts planet={planet} />
       </SkyPage>
       {isExplaining && (

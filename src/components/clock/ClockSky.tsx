@@ -1,8 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
-import { isGiant, PLANET_IDS } from '@/astronomy';
+import { isGiant } from '@/astronomy';
 import { SKY } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import { computeStripLayout } from '@/drawing/strip';
@@ -11,10 +10,10 @@ import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon, type IconName } from '../controls/Icon';
 import { PlanetStrip } from '../sky/PlanetStrip';
+import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { Dial, DIAL_MARGIN_PT } from './Dial';
 import { StripTime } from './StripTime';
 
-const SWIPE_PT = 40;
 const MIN_DIAL_PT = 180;
 const SIDE_LABELS_PT = 100;
 const PHONE_DIAL_SHARE = 0.345;
@@ -46,19 +45,6 @@ export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
     : heightPt * PHONE_DIAL_SHARE;
   const dialPt = Math.round(Math.max(MIN_DIAL_PT, Math.min(availablePt, widthPt - SIDE_LABELS_PT)));
 
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-12, 12])
-        .failOffsetY([-16, 16])
-        .onEnd(({ translationX }) => {
-          const neighbour = PLANET_IDS[PLANET_IDS.indexOf(planet) - Math.sign(translationX)];
-          if (neighbour && Math.abs(translationX) > SWIPE_PT) selectPlanet(neighbour);
-        }),
-    [planet, selectPlanet],
-  );
-
   return (
     <>
       <PlanetStrip
@@ -67,28 +53,26 @@ export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
         widthPt={widthPt}
         Caption={StripTime}
       />
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.stage}>
-          <Dial clock={clock} sizePt={dialPt} />
-          <View style={styles.notes}>
-            <View aria-hidden>
-              <Key icon="navigation" color={SKY.bright} label="Mean" />
-              <Key icon="white-balance-sunny" color={SKY.sunlight} label="True" />
-            </View>
-            {isGiant(planet) && (
-              <Text variant="bodySmall" maxFontSizeMultiplier={1.2} style={styles.note}>
-                System III
-              </Text>
-            )}
+      <PlanetSwipeArea style={styles.swipeArea}>
+        <Dial clock={clock} sizePt={dialPt} />
+        <View style={styles.notes}>
+          <View aria-hidden>
+            <Key icon="navigation" color={SKY.bright} label="Mean" />
+            <Key icon="white-balance-sunny" color={SKY.sunlight} label="True" />
           </View>
+          {isGiant(planet) && (
+            <Text variant="bodySmall" maxFontSizeMultiplier={1.2} style={styles.note}>
+              System III
+            </Text>
+          )}
         </View>
-      </GestureDetector>
+      </PlanetSwipeArea>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  swipeArea: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -25,12 +25,8 @@ export function SkyPage({ sky, footer, children, ...page }: Props): ReactElement
             </ScrollView>
           </View>
         )}
-        <View style={[styles.fill, isWide && styles.wideColumn]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={isWide && styles.wideScroll}
-            contentContainerStyle={styles.content}
-          >
+        <View style={styles.fill}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {!isWide && <Sky>{sky}</Sky>}
             <View style={isWide ? styles.wideReadings : styles.readings}>{children}</View>
           </ScrollView>
@@ -62,8 +58,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.section,
   },
   wideSkyContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.section },
-  wideColumn: { justifyContent: 'center' },
-  wideScroll: { flexGrow: 0 },
   wideSky: { borderRadius: RADIUS.panel },
-  wideReadings: { gap: SPACE.wideGap, paddingVertical: SPACE.wideGap },
+  wideReadings: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACE.wideGap,
+    paddingTop: SPACE.section,
+    paddingBottom: SPACE.wideGap,
+  },
 });

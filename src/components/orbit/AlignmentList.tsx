@@ -1,11 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
 import { nextAlignments, type PlanetId } from '@/astronomy';
 import { useSettings } from '@/contexts/settings';
 import { useTickUtcMs } from '@/contexts/ticker';
 import { useTravelTo } from '@/contexts/timeTravel';
-import { formatAlignment, formatAlignmentTitle, type AlignmentText } from '@/format/orbit';
+import { formatAlignment, type AlignmentText } from '@/format/orbit';
 import { MutedText } from '../controls/MutedText';
 import { Figure, FigureCard } from '../lists/FigureCard';
 
@@ -30,31 +28,15 @@ const AlignmentCard = memo(function AlignmentCard({
   );
 });
 
-/** The next two alignments, under the name of the current one if the view is at its instant. */
-export function AlignmentList({ planet }: { planet: PlanetId }): ReactElement {
-  const { colors } = useTheme();
+export function AlignmentList({ planet }: { planet: PlanetId }): ReactElement[] {
   const utcMs = useTickUtcMs();
   const clock24 = useSettings((settings) => settings.clock24);
-  const current = nextAlignments(planet, utcMs - 1).find((alignment) => alignment.utcMs === utcMs);
-
-  return (
-    <>
-      {current && (
-        <Text variant="titleMedium" style={[styles.title, { color: colors.primary }]}>
-          {formatAlignmentTitle(planet, current.kind)}
-        </Text>
-      )}
-      {nextAlignments(planet, utcMs).map((alignment, index) => (
-        <AlignmentCard
-          key={index}
-          utcMs={alignment.utcMs}
-          {...formatAlignment(alignment, utcMs, clock24)}
-        />
-      ))}
-    </>
-  );
+  // Keyed by index, so that keyboard focus stays on a card when its alignment changes.
+  return nextAlignments(planet, utcMs).map((alignment, index) => (
+    <AlignmentCard
+      key={index}
+      utcMs={alignment.utcMs}
+      {...formatAlignment(alignment, utcMs, clock24)}
+    />
+  ));
 }
-
-const styles = StyleSheet.create({
-  title: { textAlign: 'center' },
-});

@@ -19,7 +19,7 @@ const FactRow = memo(function FactRow({ label, value }: OrbitFact): ReactElement
 
 export function OrbitFacts({ planet }: { planet: PlanetId }): ReactElement {
   return (
-    <OutlinedGroup legend={`${planetName(planet)} in its orbit`}>
+    <OutlinedGroup legend={`${planetName(planet)} in its orbit`} style={styles.group}>
       {listOrbitFacts(planet, useTickUtcMs()).map((fact) => (
         <FactRow key={fact.label} {...fact} />
       ))}
@@ -28,6 +28,7 @@ export function OrbitFacts({ planet }: { planet: PlanetId }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  group: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   label: { flex: 1 },
 });

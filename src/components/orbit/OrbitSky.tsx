@@ -12,6 +12,7 @@ import { useSkySize } from '@/hooks/useSkySize';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { PlanetStrip } from '../sky/PlanetStrip';
+import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { OrbitDiagram } from './OrbitDiagram';
 import { ScaleBars } from './ScaleBars';
 
@@ -70,12 +71,14 @@ export function OrbitSky(): ReactElement {
         Caption={PlanetName}
       >
         {(position) => (
-          <OrbitDiagram
-            planet={planet}
-            position={position}
-            giantScale={giantScale}
-            metrics={metrics}
-          />
+          <PlanetSwipeArea>
+            <OrbitDiagram
+              planet={planet}
+              position={position}
+              giantScale={giantScale}
+              metrics={metrics}
+            />
+          </PlanetSwipeArea>
         )}
       </PlanetStrip>
       <View style={styles.legend}>

@@ -6,18 +6,16 @@ import { LiveTicker } from '@/contexts/screenTickers';
 import { useSettings } from '@/contexts/settings';
 import { useTickUtcMs } from '@/contexts/ticker';
 import { useIsLive, useTravelTo, useTravelUtcMs } from '@/contexts/timeTravel';
-import { formatTravelOffset, formatZonedInstant } from '@/format/timeTravel';
+import { formatTravelStatus, formatZonedInstant } from '@/format/timeTravel';
 import { ActionButton } from '../controls/ActionButton';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { TravelDateDialog } from './TravelDateDialog';
 
 /** Requires a `LiveTicker`: the offset changes with the present while the view is held. */
-function OffsetText(): string {
-  const nowUtcMs = useTickUtcMs();
-  const travelUtcMs = useTravelUtcMs();
-  if (travelUtcMs === null) return 'Live · time on Earth';
-  return `Not live · ${formatTravelOffset(travelUtcMs, nowUtcMs)}`;
+function StatusText(): string {
+  const planet = useSettings((settings) => settings.selectedPlanet);
+  return formatTravelStatus(planet, useTravelUtcMs(), useTickUtcMs());
 }
 
 function InstantText(): string {
@@ -45,7 +43,7 @@ export function TravelStatus({ onClose }: { onClose: () => void }): ReactElement
         <View style={styles.text}>
           <Text variant="bodySmall" maxFontSizeMultiplier={1.3} style={{ color }}>
             <LiveTicker>
-              <OffsetText />
+              <StatusText />
             </LiveTicker>
           </Text>
           <Text variant="labelLarge" maxFontSizeMultiplier={1.3} style={{ color }}>
