@@ -7,7 +7,7 @@ const LOCK_SCREEN_FAMILIES = ['accessoryCircular', 'accessoryRectangular', 'acce
 function defineWidget({ kindName, description, supportedFamilies }) {
   const slotOptions = Array.from({ length: SLOT_COUNT }, (_, index) => ({
     name: `${kindName} ${index + 1}`,
-    value: `slot${index + 1}`,
+    value: `${kindName.toLowerCase()}_${index + 1}`,
   }));
   return {
     name: `${kindName}Widget`,
@@ -20,7 +20,12 @@ function defineWidget({ kindName, description, supportedFamilies }) {
       configuration: {
         title: kindName,
         parameters: {
-          slot: { title: 'Saved widget', type: 'enum', values: slotOptions, default: 'slot1' },
+          slot: {
+            title: 'Saved widget',
+            type: 'enum',
+            values: slotOptions,
+            default: slotOptions[0].value,
+          },
         },
       },
     },
