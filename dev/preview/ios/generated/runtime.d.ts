@@ -1,0 +1,2 @@
+/** The script that expo-widgets evaluates in JavaScriptCore before any layout. */
+export const RUNTIME_SOURCE: string;
