@@ -5,6 +5,7 @@ import { createServices } from '@/services/services';
 import { openBrowserDatabase } from './browserDatabase';
 import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserHardware';
 import { createBrowserNotifier } from './browserNotifier';
+import { emulateFontScale } from './emulateFontScale';
 import { seedSampleMissions } from './sampleMissions';
 import { createBrowserSharedStore } from './browserSharedStore';
 
@@ -19,5 +20,6 @@ const services = createServices({
   sharedStore: createBrowserSharedStore(),
 });
 
+emulateFontScale();
 void seedSampleMissions(services.missions);
 registerRootComponent(() => <App services={services} />);

@@ -103,7 +103,7 @@ test('deleting a preset sets its widget to "Choose a preset"', async ({ page }) 
   await clickButton(page, 'Save');
   await expect(page.getByRole('button', { name: /^Timer 1/ })).toContainText('Focus');
   await openTab(page, 'Timer');
-  await clickButton(page, /^Edit.*Focus/);
+  await shown(page, 'preset-card').click();
   await clickButton(page, 'Delete timer');
   await clickButton(page, 'Delete');
   await openTab(page, 'Settings');
