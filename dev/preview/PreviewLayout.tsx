@@ -35,7 +35,7 @@ export function PreviewLayout({
         {children}
       </div>
       {isWide && (
-        <aside aria-label="Widget preview">
+        <aside aria-label="Outside the app">
           <button aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)} style={styles.toggle}>
             Preview
           </button>
@@ -58,6 +58,7 @@ const styles = {
   shiftedApp: { marginLeft: `clamp(0px, 100vw - ${PAGE_MAX_WIDTH_PT}px, ${PANEL_WIDTH_PX}px)` },
   toggle: {
     position: 'fixed',
+    zIndex: 1,
     left: SPACE.gap,
     bottom: (TAB_BAR_HEIGHT_PT - TOUCH_TARGET_PT) / 2,
     width: 72,
@@ -73,7 +74,8 @@ const styles = {
     position: 'fixed',
     top: 0,
     left: 0,
-    bottom: TAB_BAR_HEIGHT_PT,
+    bottom: 0,
+    borderBottom: `${TAB_BAR_HEIGHT_PT}px solid ${SKY.bottom}`,
     width: PANEL_WIDTH_PX,
     overflow: 'hidden auto',
     background: '#39445A',
