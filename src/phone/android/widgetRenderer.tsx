@@ -12,6 +12,8 @@ import { createQueue } from '@/services/queue';
 import { WidgetLayout } from './WidgetLayout';
 import { readSharedState, readSlot } from './widgetStorage';
 
+const DEFAULT_SLOT = 1;
+
 /** Draws the widgets that are placed on the Home screen. */
 export interface WidgetRenderer {
   readContent(widgetInfo: WidgetInfo): Promise<WidgetContent>;
@@ -39,7 +41,8 @@ export function createWidgetRenderer(clock: Clock): WidgetRenderer {
       readSlot(widgetInfo.widgetId),
       readSharedState(),
     ]);
-    return getWidgetContent({ kind: getWidgetKind(widgetInfo), slot }, sharedState, clock());
+    const widgetSlot = { kind: getWidgetKind(widgetInfo), slot: slot ?? DEFAULT_SLOT };
+    return getWidgetContent(widgetSlot, sharedState, clock());
   }
 
   async function renderWidget(widgetInfo: WidgetInfo): Promise<ReactElement> {

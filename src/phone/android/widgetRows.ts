@@ -15,7 +15,8 @@ function createDetailRow({ label, value }: WidgetDetail): WidgetRow {
 
 /** The text of `content`, from top to bottom. */
 export function getWidgetRows(content: WidgetContent): WidgetRow[] {
-  const title: WidgetRow = { variant: 'title', text: content.title };
+  // A line break in a pasted label would hide the text after it.
+  const title: WidgetRow = { variant: 'title', text: content.title.replace(/\s/g, ' ') };
   const subtitle: WidgetRow = { variant: 'body', text: content.subtitle };
 
   switch (content.state) {

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parseSharedState, type SharedKey, type SharedState } from '@/models/widget';
 
-const DEFAULT_SLOT = 1;
-
 export function getSharedStorageKey(key: SharedKey): string {
   return `othernoon.shared.${key}`;
 }
@@ -20,9 +18,10 @@ function getSlotStorageKey(widgetId: number): string {
   return `othernoon.widgetSlot.${widgetId}`;
 }
 
-/** The slot of the configuration that the placed widget `widgetId` shows. */
-export async function readSlot(widgetId: number): Promise<number> {
-  return Number((await AsyncStorage.getItem(getSlotStorageKey(widgetId))) ?? DEFAULT_SLOT);
+/** The slot of the configuration that the placed widget `widgetId` shows, once chosen. */
+export async function readSlot(widgetId: number): Promise<number | null> {
+  const storedValue = await AsyncStorage.getItem(getSlotStorageKey(widgetId));
+  return storedValue === null ? null : Number(storedValue);
 }
 
 export function writeSlot(widgetId: number, slot: number): Promise<void> {
