@@ -97,7 +97,7 @@ function scatterCyclones(latitudeDeg: number, count: number): Vortex[] {
 }
 
 const CYCLONES = [...scatterCyclones(47, 5), ...scatterCyclones(-42, 6)];
-const weather = createNoise({ seed: 65, frequency: 2.8, gain: 0.7, stretch: 2 });
+const weather = createNoise({ seed: 65, frequency: 2.8, gain: 0.68, stretch: 2 });
 
 export const EARTH_CLOUD_TINTS: TintSources = {
   clouds: {
@@ -107,7 +107,7 @@ export const EARTH_CLOUD_TINTS: TintSources = {
       const dryness = 0.6 * sampleRegions(DESERTS, point, 8);
       return weather(applyVortices(point, CYCLONES)) + tropicalBand + stormTracks - dryness;
     },
-    large: { levels: [0.16, 0.34, 0.52, 0.74], pointCount: 3200 },
-    small: { levels: [0.4], pointCount: 130 },
+    large: { levels: [0.26, 0.38, 0.5, 0.64, 0.8], pointCount: 3100 },
+    small: { levels: [0.42], pointCount: 130 },
   },
 };

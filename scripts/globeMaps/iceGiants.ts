@@ -11,7 +11,6 @@ const URANUS_STORMS: readonly Region[] = [
 
 const cirrus = createNoise({ seed: 81, frequency: 2, octaveCount: 4, gain: 0.7, stretch: 9 });
 const cloudCover = createNoise({ seed: 83, frequency: 1.8, octaveCount: 1 });
-const haze = createNoise({ seed: 82, frequency: 0.8, octaveCount: 4, gain: 0.5, stretch: 8 });
 
 export const URANUS_TINTS: TintSources = {
   clouds: {
@@ -21,10 +20,6 @@ export const URANUS_TINTS: TintSources = {
 };
 
 export const NEPTUNE_TINTS: TintSources = {
-  belts: {
-    field: haze,
-    large: { levels: [-0.3, -0.1, 0.1, 0.3, 0.5], pointCount: 500 },
-  },
   clouds: {
     field(point) {
       const activity =
@@ -33,7 +28,7 @@ export const NEPTUNE_TINTS: TintSources = {
         0.8 * evaluateGaussian(point[1] + 68, 4);
       return activity * (0.2 + 0.7 * cloudCover(point) + 0.7 * cirrus(point));
     },
-    large: { levels: [0.14, 0.28, 0.42, 0.58, 0.75], pointCount: 700 },
+    large: { levels: [0.14, 0.28, 0.42, 0.6], pointCount: 520 },
     small: { levels: [0.3], pointCount: 30 },
   },
 };

@@ -125,8 +125,8 @@ function mapToSphere(field: Field): Field {
 export const JUPITER_TINTS: TintSources = {
   belts: {
     field: mapToSphere(sampleDarkness),
-    large: { levels: [0.12, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 4400 },
-    small: { levels: [0.3, 0.6], pointCount: 70 },
+    large: { levels: [0.12, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 3900 },
+    small: { levels: [0.3, 0.62], pointCount: 70 },
   },
   festoons: {
     field: mapToSphere((point) => sampleRegions(FESTOONS, traceFlow(point), 1.6)),
@@ -139,7 +139,7 @@ export const JUPITER_TINTS: TintSources = {
         -4 * sampleDarkness(point) * smoothStep(45, 30, Math.abs(point[1])),
       ),
     ),
-    large: { levels: [0.25, 0.6], pointCount: 600 },
+    large: { levels: [0.25, 0.6], pointCount: 480 },
   },
   redSpot: {
     field: mapToSphere((point) => {

@@ -48,26 +48,26 @@ const VALLES_MARINERIS: readonly Region[] = [
     [-73, -10, 2.2],
     [-66, -12.5, 1.2],
     [-58, -14, 1.3],
-    [-47, -14, 1.6],
-    [-39, -9, 1.8],
+    [-47, -14, 1.1],
+    [-38, -9, -0.3],
   ],
   [0.9, [-77, -6, 1.1], [-67, -7, 1]], // Candor Chasma
   [0.9, [-74, -4, 0.9], [-71, -4, 0.9], [-72, -9, 0.9]], // Ophir Chasma
   [0.8, [-78, -1, 0.7], [-75, -1, 0.8]], // Hebes Chasma
-  [0.7, [-52, -8, 1], [-44, -7, 1.2], [-35, -2, 1.4], [-37, 9, 0.7]], // Ganges Chasma
-  [0.55, [-104, -6, 1.8], [-96, -7, 1.8]], // Noctis Labyrinthus
+  [0.7, [-52, -8, 0.5], [-45, -7, 1]], // Ganges Chasma
+  [0.8, [-107, -4, -0.2], [-101, -5, 0.2], [-94, -7, 0.3], [-102, -8, 0.2], [-105, -13, -0.3]], // Noctis
 ];
 
 const warpCoarsely = createWarp(11, 7, 3);
-const warpFinely = createWarp(13, 16, 0.7);
-const mottling = createNoise({ seed: 15, frequency: 5, gain: 0.72, stretch: 1.3 });
+const warpFinely = createWarp(13, 9, 0.7);
+const mottling = createNoise({ seed: 15, frequency: 6, gain: 0.8, stretch: 1.3 });
 const dustNoise = createNoise({ seed: 16, frequency: 3.5, gain: 0.68, stretch: 1.4 });
 
 export const MARS_TINTS: TintSources = {
   dust: {
     field: (point) =>
       sampleRegions(DUSTY_REGIONS, warpCoarsely(point), 8) + 0.26 * dustNoise(point),
-    large: { levels: [0.1, 0.3, 0.5, 0.7, 0.9], pointCount: 1100 },
+    large: { levels: [0.1, 0.3, 0.5, 0.7, 0.9], pointCount: 850 },
     small: { levels: [0.45], pointCount: 36 },
   },
   dark: {
@@ -77,19 +77,19 @@ export const MARS_TINTS: TintSources = {
       const polarCollar = 0.6 * evaluateGaussian(warped[1] - 72, 7);
       const darkness = Math.max(sampleRegions(DARK_REGIONS, warped, 5), highlands, polarCollar);
       const basinMask = 1 - sampleRegions([HELLAS, ARGYRE], warped, 4);
-      return basinMask * (darkness + (0.12 + 0.2 * darkness) * mottling(point));
+      return basinMask * (darkness + (0.07 + 0.22 * darkness) * mottling(point));
     },
-    large: { levels: [0.07, 0.2, 0.33, 0.46, 0.59, 0.72, 0.85, 0.98], pointCount: 3300 },
+    large: { levels: [0.09, 0.21, 0.33, 0.46, 0.59, 0.72, 0.85, 0.98], pointCount: 3600 },
     small: { levels: [0.3, 0.66], pointCount: 130 },
   },
   canyons: {
     field: (point) => sampleRegions(VALLES_MARINERIS, warpFinely(point), 1.2),
-    large: { levels: [0.15, 0.45, 0.75], pointCount: 200 },
+    large: { levels: [0.2, 0.55, 0.85], pointCount: 240 },
   },
   ice: {
     field(point) {
       const latitudeDeg = warpCoarsely(point)[1];
-      return smoothStep(66, 82, latitudeDeg) + smoothStep(-56, -76, latitudeDeg);
+      return smoothStep(64, 84, latitudeDeg) + smoothStep(-56, -76, latitudeDeg);
     },
     large: { levels: [0.2, 0.45, 0.7], pointCount: 220 },
     small: { levels: [0.05], pointCount: 16 },

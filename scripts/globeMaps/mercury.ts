@@ -45,12 +45,13 @@ function createRayField(
   index: number,
 ): Field {
   const rotateToPole = geoRotation([-longitudeDeg, 90 - latitudeDeg]);
-  const azimuthNoise = createNoise({ seed: 30 + index, frequency: 4.5, octaveCount: 2 });
+  const azimuthNoise = createNoise({ seed: 30 + index, frequency: 5.5, octaveCount: 2 });
   return (point) => {
     const [azimuthDeg, rotatedLatitudeDeg] = rotateToPole(point);
     const reachDeg =
-      rayLengthDeg * (0.22 + 0.78 * smoothStep(-0.1, 0.8, azimuthNoise([azimuthDeg, 0])));
-    return 1 - (90 - rotatedLatitudeDeg) / reachDeg;
+      rayLengthDeg * (0.2 + 0.8 * smoothStep(-0.15, 0.85, azimuthNoise([azimuthDeg, 0])));
+    const distanceDeg = 90 - rotatedLatitudeDeg;
+    return 1 - distanceDeg / reachDeg + evaluateGaussian(distanceDeg, 3);
   };
 }
 
@@ -61,7 +62,7 @@ function getCalorisRimDistanceDeg(point: GeoPoint): number {
 }
 
 function samplePlains(point: GeoPoint): number {
-  const caloris = smoothStep(3, -3, getCalorisRimDistanceDeg(point));
+  const caloris = smoothStep(5, -5, getCalorisRimDistanceDeg(point));
   return Math.max(caloris, sampleRegions(SMOOTH_PLAINS, warp(point), 3));
 }
 
@@ -73,17 +74,17 @@ export const MERCURY_TINTS: TintSources = {
       0.4 * evaluateGaussian(getCalorisRimDistanceDeg(point) - 3, 5) +
       sampleRegions(DARK_EJECTA, point, 4) -
       0.6 * samplePlains(point),
-    large: { levels: [0.15, 0.35, 0.55, 0.75, 0.95], pointCount: 1500 },
-    small: { levels: [0.35, 0.7], pointCount: 90 },
+    large: { levels: [0.15, 0.35, 0.55, 0.75, 0.95], pointCount: 1200 },
+    small: { levels: [0.3, 0.55, 0.8], pointCount: 90 },
   },
   plains: {
     field: (point) => samplePlains(point) * (1 - 0.3 * terrain(point)),
-    large: { levels: [0.25, 0.55, 0.9], pointCount: 240 },
+    large: { levels: [0.2, 0.45, 0.72, 1], pointCount: 300 },
     small: { levels: [0.65], pointCount: 14 },
   },
   rays: {
     field: (point) => Math.max(...rayFields.map((field) => field(point))),
-    large: { levels: [0, 0.35, 0.6, 0.78], pointCount: 900 },
+    large: { levels: [0, 0.3, 0.55, 0.85, 1.2, 1.5, 1.7], pointCount: 760 },
     small: { levels: [0.4], pointCount: 30 },
   },
 };

@@ -1,7 +1,7 @@
 import { geoArea, geoCentroid, geoDistance } from 'd3-geo';
 import type { Polygon } from 'geojson';
 import { presimplify, sphericalTriangleArea } from 'topojson-simplify';
-import { centredModulo, cosDeg, cross, dot, sinDeg, type Vector } from '@/astronomy/math';
+import { centredModulo } from '@/astronomy/math';
 import { MAX_DELTA_DEG, QUANTUM_DEG, type GeoPoint } from '@/drawing/sphere/encoding';
 
 const MIN_RING_POINT_COUNT = 4;
@@ -61,54 +61,12 @@ function subdivideEdges(ring: readonly GeoPoint[]): GeoPoint[] {
   });
 }
 
-function toUnitVector([longitudeDeg, latitudeDeg]: GeoPoint): Vector {
-  const radius = cosDeg(latitudeDeg);
-  return {
-    x: radius * cosDeg(longitudeDeg),
-    y: radius * sinDeg(longitudeDeg),
-    z: sinDeg(latitudeDeg),
-  };
-}
-
-type Edge = readonly [Vector, Vector];
-
-function straddlesGreatCircle(edge: Edge, circleEdge: Edge): boolean {
-  const normal = cross(...circleEdge);
-  return dot(normal, edge[0]) * dot(normal, edge[1]) < -1e-16;
-}
-
-/** The indices of the first two edges of `ring` that cross, if any do. */
-function findSelfIntersection(ring: readonly GeoPoint[]): [number, number] | null {
-  const vectors = ring.map(toUnitVector);
-  const edges = vectors.map((from, index): Edge => [from, vectors[(index + 1) % ring.length]!]);
-  for (const [index, edge] of edges.entries()) {
-    const otherIndex = edges.findIndex(
-      (other) =>
-        dot(edge[0], other[0]) > 0 &&
-        straddlesGreatCircle(edge, other) &&
-        straddlesGreatCircle(other, edge),
-    );
-    if (otherIndex > index) return [index, otherIndex];
-  }
-  return null;
-}
-
-/** Simplification can make a ring cross itself, which d3-geo then clips wrongly at the limb. */
-function untangleRing(ring: readonly GeoPoint[]): GeoPoint[] {
-  const points = subdivideEdges(ring);
-  const intersection = findSelfIntersection(points);
-  if (!intersection) return points;
-  const [start, end] = [intersection[0] + 1, intersection[1] + 1];
-  const reversedLoop = points.slice(start, end).reverse();
-  return untangleRing([...points.slice(0, start), ...reversedLoop, ...points.slice(end)]);
-}
-
 /**
- * Makes a ring encodable and safe to clip: quantized, simple, and wound round its smaller side.
+ * Makes a ring encodable: quantized, with short edges, and clockwise round its smaller side.
  * It starts near its centroid, which keeps its bounding radius small.
  */
 export function normalizeRing(ring: readonly GeoPoint[]): GeoPoint[] {
-  const points = untangleRing(ring.map(quantizePoint));
+  const points = subdivideEdges(ring.map(quantizePoint));
   if (geoArea(createPolygon(points)) > 2 * Math.PI) points.reverse();
   const centroid = geoCentroid(createPolygon(points));
   const distances = points.map((point) => geoDistance(point, centroid));

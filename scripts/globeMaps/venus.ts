@@ -58,7 +58,7 @@ export const VENUS_RADAR_TINTS: TintSources = {
   plains: {
     field: (point) =>
       0.3 + 0.5 * lavaFlows(point) + sampleRegions(LOWLANDS, point, 10) - sampleHighlands(point),
-    large: { levels: [0.15, 0.35, 0.55, 0.78], pointCount: 1300 },
+    large: { levels: [0.15, 0.35, 0.55, 0.78], pointCount: 1000 },
     small: { levels: [0.4], pointCount: 50 },
   },
   highlands: {
@@ -69,18 +69,18 @@ export const VENUS_RADAR_TINTS: TintSources = {
       );
       return height * (1 + 0.45 * roughness(point));
     },
-    large: { levels: [0.14, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 2300 },
+    large: { levels: [0.14, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 1900 },
     small: { levels: [0.36, 0.7], pointCount: 90 },
   },
 };
 
 const warpClouds = createWarp(46, 3, 3);
-const streaks = createNoise({ seed: 48, frequency: 1.5, octaveCount: 4, gain: 0.6, stretch: 3 });
+const streaks = createNoise({ seed: 48, frequency: 1.5, octaveCount: 4, gain: 0.58, stretch: 3 });
 
 /** Winds shear the clouds into chevrons that open westward: the Y of ultraviolet pictures. */
 function sampleCloudDarkness(point: GeoPoint): number {
   const [longitudeDeg, latitudeDeg] = warpClouds(point);
-  const shearedDeg = longitudeDeg + 2.2 * Math.hypot(latitudeDeg, 9);
+  const shearedDeg = longitudeDeg + 2.2 * Math.hypot(latitudeDeg, 10);
   const wave = 0.22 * cosDeg(2 * (shearedDeg - 45)) * cosDeg(latitudeDeg);
   const polarHaze = 0.55 * smoothStep(35, 65, Math.abs(latitudeDeg));
   return 0.42 + wave + 0.42 * streaks([shearedDeg, latitudeDeg]) - polarHaze;
@@ -89,11 +89,11 @@ function sampleCloudDarkness(point: GeoPoint): number {
 export const VENUS_CLOUD_TINTS: TintSources = {
   dark: {
     field: sampleCloudDarkness,
-    large: { levels: [0.24, 0.34, 0.44, 0.54, 0.64, 0.74, 0.84, 0.94], pointCount: 1400 },
+    large: { levels: [0.24, 0.35, 0.46, 0.57, 0.68, 0.8, 0.92], pointCount: 1000 },
     small: { levels: [0.35, 0.58, 0.8], pointCount: 90 },
   },
   bright: {
     field: (point) => -sampleCloudDarkness(point),
-    large: { levels: [-0.14, -0.03, 0.08, 0.2], pointCount: 400 },
+    large: { levels: [-0.13, 0, 0.15], pointCount: 240 },
   },
 };

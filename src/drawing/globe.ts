@@ -49,7 +49,7 @@ const WORLD_FACTORIES: Record<PlanetId, (options: WorldOptions) => World> = {
 
 const ROW_SPREADS: Partial<Record<PlanetId, number>> = { saturn: 1.7, uranus: 1.25 };
 const DRAWING_RADIUS = 100;
-const FIXED_SUN_AZIMUTH_DEG = -42;
+const FIXED_SUN_AZIMUTH_DEG = -36;
 const FIXED_SUN_LATITUDE_DEG = 24;
 
 /** The latitude of a direction after the flattened globe is stretched into a sphere. */
@@ -91,7 +91,7 @@ function composeLayers(world: World, detail: Detail, layers: Layers): Drawing {
 /** A fully lit planet that fills a centred drawing, rings included. */
 export function drawGlobe(view: GlobeView): Drawing {
   const world = WORLD_FACTORIES[view.planet](view);
-  const { shadowColor, atmosphere, rings = [], rollDeg = 0 } = world;
+  const { shadowColor, limbDarkening, atmosphere, rings = [], rollDeg = 0 } = world;
   const isLarge = view.detail === 'large';
   const hasFixedLight = view.centreLongitudeEastDeg === undefined;
   const camera = createCamera([
@@ -100,7 +100,7 @@ export function drawGlobe(view: GlobeView): Drawing {
   ]);
 
   const sphere = world.drawSurface(camera);
-  if (isLarge || !hasFixedLight) sphere.push(drawLimbDarkening(shadowColor));
+  if (isLarge || !hasFixedLight) sphere.push(drawLimbDarkening(shadowColor, limbDarkening));
   if (hasFixedLight) sphere.push(drawFixedLight(shadowColor, rollDeg));
   if (isLarge && atmosphere) sphere.push(drawAtmosphere(atmosphere));
 

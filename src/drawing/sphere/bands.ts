@@ -4,6 +4,7 @@ import type { Shape } from '../shapes';
 import type { Camera } from './camera';
 import { mixColors } from './color';
 import { drawDisc, SPHERE_RADIUS } from './disc';
+import { DISC_PATH } from './pathWriter';
 
 /** Colours by latitude, ascending from −90 to 90. */
 export type BandProfile = readonly (readonly [latitudeDeg: number, color: string])[];
@@ -25,22 +26,37 @@ export function drawStraightBands(camera: Camera, profile: BandProfile): Shape {
   });
 }
 
-/** Fills all that is visible north of `latitudeDeg`. The camera must be north of the equator. */
-export function drawNorthCap(camera: Camera, latitudeDeg: number, fill: string): Shape {
-  const rx = SPHERE_RADIUS * cosDeg(latitudeDeg);
-  const ry = rx * sinDeg(camera.latitudeDeg);
+/** All that is visible north of `latitudeDeg`. The camera must be north of the equator. */
+function buildNorthCapPath(camera: Camera, latitudeDeg: number): string {
+  if (latitudeDeg >= 90) return '';
+  const radius = SPHERE_RADIUS * cosDeg(latitudeDeg);
   const height = SPHERE_RADIUS * sinDeg(latitudeDeg);
   const limbY = -height / cosDeg(camera.latitudeDeg);
-  if (limbY >= SPHERE_RADIUS) return drawDisc(fill);
+  if (limbY >= SPHERE_RADIUS) return DISC_PATH;
+
+  const rx = radius.toFixed(3);
+  const parallelArc = `A${rx} ${(radius * sinDeg(camera.latitudeDeg)).toFixed(3)} 0`;
   if (limbY <= -SPHERE_RADIUS) {
-    return { kind: 'ellipse', cx: 0, cy: -height * cosDeg(camera.latitudeDeg), rx, ry, fill };
+    const centreY = (-height * cosDeg(camera.latitudeDeg)).toFixed(3);
+    return `M-${rx} ${centreY}${parallelArc} 0 0 ${rx} ${centreY}${parallelArc} 0 0 -${rx} ${centreY}Z`;
   }
   const x = Math.sqrt(SPHERE_RADIUS ** 2 - limbY ** 2).toFixed(3);
   const y = limbY.toFixed(3);
   const isNorthern = latitudeDeg > 0;
-  const parallelArc = `A${rx.toFixed(3)} ${ry.toFixed(3)} 0 ${Number(isNorthern)} 0 ${x} ${y}`;
   const limbArc = `A${SPHERE_RADIUS} ${SPHERE_RADIUS} 0 ${Number(!isNorthern)} 0 -${x} ${y}`;
-  return { kind: 'path', d: `M-${x} ${y}${parallelArc}${limbArc}Z`, fill };
+  return `M-${x} ${y}${parallelArc} ${Number(isNorthern)} 0 ${x} ${y}${limbArc}Z`;
+}
+
+/** Flat bands that follow the parallels. Each colour of `profile` starts at its latitude. */
+export function drawSteppedBands(camera: Camera, profile: BandProfile): Shape[] {
+  const capPaths = profile.map(([latitudeDeg]) => buildNorthCapPath(camera, latitudeDeg));
+  // A band runs under the next to hide the seam. Whole caps would stack into a jagged limb.
+  return profile.map(([, fill], index) => ({
+    kind: 'path',
+    d: `${capPaths[index]}${capPaths[index + 2] ?? ''}`,
+    fill,
+    fillRule: 'evenodd',
+  }));
 }
 
 function sampleProfile(profile: BandProfile, latitudeDeg: number): string {
@@ -54,9 +70,11 @@ function sampleProfile(profile: BandProfile, latitudeDeg: number): string {
 export function drawCurvedBands(camera: Camera, profile: BandProfile, contrast: number): Shape[] {
   const random = seededRandom(1655);
   const southDeg = camera.latitudeDeg - 90 - BAND_WIDTH_DEG / 2;
-  return Array.from({ length: Math.floor((90 - southDeg) / BAND_WIDTH_DEG) }, (_, index) => {
+  const bandCount = Math.floor((90 - southDeg) / BAND_WIDTH_DEG);
+  const bands = Array.from({ length: bandCount }, (_, index): BandProfile[number] => {
     const latitudeDeg = southDeg + index * BAND_WIDTH_DEG;
     const color = mixColors(sampleProfile(profile, latitudeDeg), '#000000', random() * contrast);
-    return drawNorthCap(camera, latitudeDeg, color);
+    return [latitudeDeg, color];
   });
+  return drawSteppedBands(camera, bands);
 }

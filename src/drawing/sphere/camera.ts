@@ -1,4 +1,4 @@
-import { geoDistance, geoOrthographic, type GeoStream } from 'd3-geo';
+import { geoDistance, geoOrthographic, geoTransform, type GeoStream } from 'd3-geo';
 import { RAD_PER_DEG } from '@/astronomy/units';
 import { SPHERE_RADIUS } from './disc';
 import {
@@ -9,6 +9,7 @@ import {
   WHOLE_SPHERE,
   type GeoPoint,
 } from './encoding';
+import { createPathWriter, DISC_PATH } from './pathWriter';
 
 export type ScreenPoint = readonly [x: number, y: number];
 
@@ -21,75 +22,66 @@ export interface Camera {
   projectPoint: (...point: GeoPoint) => ScreenPoint | null;
 }
 
-/** A closed curve through the midpoints of a polygon's edges. `coordinates` alternates x and y. */
-function buildSmoothPath(coordinates: readonly number[]): string {
-  const { length } = coordinates;
-  if (length === 0) return '';
-  let x = coordinates[0]!;
-  let y = coordinates[1]!;
-  let path = `M${(x + coordinates[length - 2]!) >> 1} ${(y + coordinates[length - 1]!) >> 1}`;
-  for (let index = 2; index <= length; index += 2) {
-    const nextX = coordinates[index % length]!;
-    const nextY = coordinates[(index + 1) % length]!;
-    path += `Q${x} ${y} ${(x + nextX) >> 1} ${(y + nextY) >> 1}`;
-    x = nextX;
-    y = nextY;
-  }
-  return `${path}Z`;
-}
+type PointHandler = (x: number, y: number) => void;
 
-function streamPolygon(sequence: string, stream: GeoStream): void {
-  stream.polygonStart();
-  stream.lineStart();
-  decodePoints(sequence, (longitudeDeg, latitudeDeg) => stream.point(longitudeDeg, latitudeDeg));
-  stream.lineEnd();
-  stream.polygonEnd();
-}
+const QUARTER_TURN_RAD = Math.PI / 2;
 
-export function createCamera(centre: GeoPoint): Camera {
-  let coordinates: number[] = [];
-  let path = '';
-  const output: GeoStream = {
-    point(x, y) {
-      coordinates.push(Math.round(x), Math.round(y));
-    },
-    lineStart() {
-      coordinates = [];
-    },
-    lineEnd() {
-      path += buildSmoothPath(coordinates);
-    },
+/** Projects points without clipping, and passes each to the handler for its hemisphere. */
+function createPointStream(
+  centre: GeoPoint,
+  handleVisible: PointHandler,
+  handleHidden: PointHandler,
+): GeoStream {
+  const output = {
+    point: handleVisible,
+    lineStart() {},
+    lineEnd() {},
     polygonStart() {},
     polygonEnd() {},
   };
-  const projection = geoOrthographic()
+  const hemisphereSwitch = geoTransform({
+    point(longitudeRad, latitudeRad) {
+      const isVisible = longitudeRad > -QUARTER_TURN_RAD && longitudeRad < QUARTER_TURN_RAD;
+      output.point = isVisible ? handleVisible : handleHidden;
+      this.stream.point(longitudeRad, latitudeRad);
+    },
+  });
+  return geoOrthographic()
     .scale(SPHERE_RADIUS)
     .translate([0, 0])
     .rotate([-centre[0], -centre[1]])
-    .precision(0);
-  const clippedStream = projection.stream(output);
-  // Clipping doubles the cost of a point, so polygons that cannot reach the limb bypass it.
-  const unclippedStream = projection.preclip((stream) => stream).stream(output);
+    .precision(0)
+    .preclip(hemisphereSwitch.stream)
+    .stream(output);
+}
 
-  function projectSequence(sequence: string): void {
-    if (sequence === WHOLE_SPHERE) return clippedStream.sphere?.();
-    const distanceDeg = geoDistance(centre, decodeFirstPoint(sequence)) / RAD_PER_DEG;
-    const radiusDeg = decodeBoundingRadiusDeg(sequence);
-    if (distanceDeg + radiusDeg < 90) streamPolygon(sequence, unclippedStream);
-    else if (distanceDeg - radiusDeg < 90) streamPolygon(sequence, clippedStream);
+export function createCamera(centre: GeoPoint): Camera {
+  const writer = createPathWriter();
+  const polygonStream = createPointStream(centre, writer.addVisiblePoint, writer.addHiddenPoint);
+  let projectedPoint: ScreenPoint | null = null;
+  const pointStream = createPointStream(
+    centre,
+    (x, y) => (projectedPoint = [x, y]),
+    () => (projectedPoint = null),
+  );
+
+  function projectPolygon(sequence: string): string {
+    if (sequence === WHOLE_SPHERE) return DISC_PATH;
+    const firstPoint = decodeFirstPoint(sequence);
+    const distanceDeg = geoDistance(centre, firstPoint) / RAD_PER_DEG;
+    if (distanceDeg - decodeBoundingRadiusDeg(sequence) > 90) return '';
+    decodePoints(sequence, polygonStream);
+    // A hidden closing edge can sweep far along the limb, so the writer must see its end.
+    if (distanceDeg >= 90) polygonStream.point(...firstPoint);
+    return writer.closePolygon();
   }
 
   return {
     latitudeDeg: centre[1],
-    projectContour(contour) {
-      path = '';
-      contour.split(SEQUENCE_SEPARATOR).forEach(projectSequence);
-      return path;
-    },
+    projectContour: (contour) => contour.split(SEQUENCE_SEPARATOR).map(projectPolygon).join(''),
     projectPoint(longitudeDeg, latitudeDeg) {
-      coordinates = [];
-      clippedStream.point(longitudeDeg, latitudeDeg);
-      return coordinates.length > 0 ? [coordinates[0]!, coordinates[1]!] : null;
+      pointStream.point(longitudeDeg, latitudeDeg);
+      return projectedPoint;
     },
   };
 }

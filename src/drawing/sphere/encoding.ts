@@ -1,12 +1,12 @@
 // The text format of worlds/data. A contour is a space-separated list of point sequences. Each is
 // its bounding radius (1 digit), its first point (4) and a delta to every later point (2 each).
-import { geoDistance } from 'd3-geo';
+import { geoDistance, type GeoStream } from 'd3-geo';
 import { centredModulo, modulo } from '@/astronomy/math';
 import { RAD_PER_DEG } from '@/astronomy/units';
 
 export type GeoPoint = [longitudeEastDeg: number, latitudeDeg: number];
 
-export const QUANTUM_DEG = 0.25;
+export const QUANTUM_DEG = 0.375;
 export const SEQUENCE_SEPARATOR = ' ';
 /** Stands for the sphere's outline, which inverts an even-odd fill. */
 export const WHOLE_SPHERE = '!';
@@ -37,14 +37,14 @@ export function decodeFirstPoint(sequence: string): GeoPoint {
   return [decodeAngleDeg(sequence, 1), decodeAngleDeg(sequence, 3) - 90];
 }
 
-/** Calls `visit` for each point, allocating nothing. Longitudes are not normalised. */
-export function decodePoints(sequence: string, visit: (...point: GeoPoint) => void): void {
+/** Sends each point to `stream`, allocating nothing. Longitudes are not normalised. */
+export function decodePoints(sequence: string, stream: Pick<GeoStream, 'point'>): void {
   let [longitudeDeg, latitudeDeg] = decodeFirstPoint(sequence);
-  visit(longitudeDeg, latitudeDeg);
+  stream.point(longitudeDeg, latitudeDeg);
   for (let index = HEADER_LENGTH; index < sequence.length; index += 2) {
     longitudeDeg += (sequence.charCodeAt(index) - ZERO_DELTA_CHAR_CODE) * QUANTUM_DEG;
     latitudeDeg += (sequence.charCodeAt(index + 1) - ZERO_DELTA_CHAR_CODE) * QUANTUM_DEG;
-    visit(longitudeDeg, latitudeDeg);
+    stream.point(longitudeDeg, latitudeDeg);
   }
 }
 

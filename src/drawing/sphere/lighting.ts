@@ -8,14 +8,14 @@ export const GLOW_EXTENT_RADII = 1.05;
 const LIGHT_DIRECTION_DEG = 217;
 const HIGHLIGHT_OFFSET = 0.42 * SPHERE_RADIUS;
 
-export function drawLimbDarkening(color: string): Shape {
+export function drawLimbDarkening(color: string, opacity: number): Shape {
   return drawDisc(
     createCentredGradient([
       [0.3, color, 0],
-      [0.6, color, 0.06],
-      [0.8, color, 0.17],
-      [0.92, color, 0.31],
-      [1, color, 0.52],
+      [0.6, color, 0.11 * opacity],
+      [0.8, color, 0.32 * opacity],
+      [0.92, color, 0.6 * opacity],
+      [1, color, opacity],
     ]),
   );
 }
@@ -28,12 +28,12 @@ export function drawFixedLight(color: string, rollDeg: number): Shape {
     cy: Math.round(HIGHLIGHT_OFFSET * sinDeg(LIGHT_DIRECTION_DEG - rollDeg)),
     r: SPHERE_RADIUS + HIGHLIGHT_OFFSET,
     stops: [
-      [0, '#FFFFFF', 0.1],
+      [0, '#FFFFFF', 0.08],
       [0.45, '#FFFFFF', 0],
       [0.46, color, 0],
-      [0.68, color, 0.13],
-      [0.86, color, 0.38],
-      [1, color, 0.72],
+      [0.66, color, 0.14],
+      [0.84, color, 0.42],
+      [1, color, 0.76],
     ],
   });
 }

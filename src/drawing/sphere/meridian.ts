@@ -20,7 +20,7 @@ export function drawMeridian(viewLatitudeDeg: number): Shape[] {
   );
   const dots = { kind: 'path', d, strokeLinecap: 'round' } as const;
   return [
-    { ...dots, stroke: SKY.top, strokeOpacity: 0.2, strokeWidth: 25 },
-    { ...dots, stroke: SKY.bright, strokeOpacity: 0.75, strokeWidth: 14 },
+    { ...dots, stroke: SKY.top, strokeOpacity: 0.16, strokeWidth: 22 },
+    { ...dots, stroke: SKY.bright, strokeOpacity: 0.7, strokeWidth: 13 },
   ];
 }

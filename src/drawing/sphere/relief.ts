@@ -50,8 +50,8 @@ function projectFeature(camera: Camera, feature: RoundFeature): Frame | null {
   const lightShrink = (LIGHT_X * unitX + LIGHT_Y * unitY) / (1 + depth);
   const acrossShrink = (LIGHT_X * unitY - LIGHT_Y * unitX) / (1 + depth);
   return {
-    x: centre[0],
-    y: centre[1],
+    x: Math.round(centre[0]),
+    y: Math.round(centre[1]),
     lightX: radius * (LIGHT_X - lightShrink * unitX),
     lightY: radius * (LIGHT_Y - lightShrink * unitY),
     acrossX: Math.round(radius * (-LIGHT_Y - acrossShrink * unitX)),
@@ -90,6 +90,10 @@ export function drawRelief(
   }));
 }
 
+/** A jittered Fibonacci lattice looks random but keeps craters from piling up. */
+const GOLDEN_ANGLE_DEG = 137.508;
+const SCATTER_JITTER_DEG = 5.5;
+
 interface CraterField {
   seed: number;
   count: number;
@@ -102,9 +106,10 @@ interface CraterField {
 export function scatterCraters(field: CraterField): RoundFeature[] {
   const random = seededRandom(field.seed);
   const sineRange = 1 + sinDeg(field.maxLatitudeDeg);
-  return Array.from({ length: field.count }, () => [
-    random() * 360,
-    Math.asin(random() * sineRange - 1) / RAD_PER_DEG,
+  return Array.from({ length: field.count }, (_, index) => [
+    (index * GOLDEN_ANGLE_DEG + random() * SCATTER_JITTER_DEG) % 360,
+    Math.asin(((index + 0.5) / field.count) * sineRange - 1) / RAD_PER_DEG +
+      (random() - 0.5) * SCATTER_JITTER_DEG,
     field.minRadiusDeg + (field.maxRadiusDeg - field.minRadiusDeg) * random() ** 4,
   ]);
 }

@@ -21,12 +21,19 @@ const NIGHT_LIGHTS_TWILIGHT: TwilightProfile = [
   [-10, SKY.top, 0],
 ];
 
+/** Strokes along the outermost contour: a haze, then irregular dots that break it into puffs. */
+const CLOUD_EDGES = [
+  { strokeWidth: 54, strokeOpacity: 0.05 },
+  { strokeWidth: 26, strokeOpacity: 0.1, strokeDasharray: '1 31 9 58 1 22 16 83' },
+  { strokeWidth: 11, strokeOpacity: 0.2, strokeDasharray: '1 17 6 49 1 14 1 71 11 37' },
+];
+
 function drawContinents(camera: Camera, detail: Detail): Shape[] {
   const d = camera.projectContour(coastlines[detail]);
   const map = landCoverMaps[detail];
   const shelfWidths = detail === 'large' ? [44, 18] : [];
   return [
-    drawDisc('#1659AE'),
+    drawDisc('#155CB4'),
     ...shelfWidths.map((strokeWidth): Shape => ({
       kind: 'path',
       d,
@@ -58,17 +65,30 @@ function drawContinents(camera: Camera, detail: Detail): Shape[] {
 }
 
 function drawClouds(camera: Camera, detail: Detail): Shape[] {
-  return drawContours(camera, cloudMaps[detail].clouds, { color: '#FFFFFF', opacity: 0.9 });
+  const clouds = drawContours(camera, cloudMaps[detail].clouds, {
+    color: '#FFFFFF',
+    opacity: 0.86,
+  });
+  const edges = (detail === 'large' ? CLOUD_EDGES : []).map((edge): Shape => ({
+    kind: 'path',
+    d: clouds[0]!.d,
+    stroke: '#FFFFFF',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    ...edge,
+  }));
+  return [...edges, ...clouds];
 }
 
 function projectLights(camera: Camera, lights: string): string {
   const points: ScreenPoint[] = [];
-  for (const sequence of lights.split(SEQUENCE_SEPARATOR)) {
-    decodePoints(sequence, (longitudeDeg, latitudeDeg) => {
-      const point = camera.projectPoint(longitudeDeg, latitudeDeg);
-      if (point) points.push(point);
-    });
+  function addLight(longitudeDeg: number, latitudeDeg: number): void {
+    const point = camera.projectPoint(longitudeDeg, latitudeDeg);
+    if (point) points.push(point);
   }
+  lights
+    .split(SEQUENCE_SEPARATOR)
+    .forEach((sequence) => decodePoints(sequence, { point: addLight }));
   return dotsPath(points);
 }
 
@@ -82,12 +102,12 @@ function drawCityLights(camera: Camera, detail: Detail): Shape[] {
   const medium = projectLights(camera, cityLights.medium);
   const faint = projectLights(camera, cityLights.faint);
   return [
-    drawDots(medium + bright, '#FF9A2E', 52, 0.07),
-    drawDots(medium + bright, '#FFA53C', 25, 0.15),
-    drawDots(faint, '#FFBE5C', 6, 0.7),
-    drawDots(medium, '#FFD684', 9, 0.9),
-    drawDots(bright, '#FFC460', 26, 0.3),
-    drawDots(bright, '#FFF6D8', 13, 1),
+    drawDots(medium + bright, '#FF9A2E', 64, 0.08),
+    drawDots(medium + bright, '#FFA53C', 29, 0.19),
+    drawDots(faint, '#FFBE5C', 8, 0.75),
+    drawDots(medium, '#FFD684', 11, 0.95),
+    drawDots(bright, '#FFC460', 32, 0.35),
+    drawDots(bright, '#FFF6D8', 16, 1),
   ];
 }
 
@@ -111,6 +131,7 @@ export function createEarth({ appearance, detail }: WorldOptions): World {
     defaultLongitudeEastDeg: 15,
     viewLatitudeDeg: 18,
     flattening: 0.0034,
+    limbDarkening: 0.4,
     shadowColor: '#03102E',
     atmosphere: { color: '#7CC4FF', opacity: 0.8 },
   };

@@ -27,10 +27,11 @@ export function createJupiter({ detail }: WorldOptions): World {
     viewLatitudeDeg: 0,
     flattening: 0.0649,
     shadowColor: '#22160E',
+    limbDarkening: 0.46,
     atmosphere: { color: '#E9DCC6', opacity: 0.26 },
     drawSurface: (camera) => [
       drawStraightBands(camera, HAZE),
-      ...drawContours(camera, map.belts, { color: '#B48A62', coreColor: '#8A3A1A', opacity: 0.85 }),
+      ...drawContours(camera, map.belts, { color: '#A47C58', coreColor: '#8A3412', opacity: 0.88 }),
       ...drawContours(camera, map.festoons, { color: '#56657C', opacity: 0.5 }),
       ...drawContours(camera, map.storms, { color: '#FFFAF0', opacity: 0.72 }),
       ...drawContours(camera, map.redSpot, {

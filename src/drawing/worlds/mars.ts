@@ -31,9 +31,9 @@ const NAMED_CRATERS: readonly RoundFeature[] = [
 
 const HIGHLAND_CRATERS = {
   seed: 1965,
-  count: 300,
-  minRadiusDeg: 0.5,
-  maxRadiusDeg: 1.8,
+  count: 420,
+  minRadiusDeg: 0.45,
+  maxRadiusDeg: 2,
   maxLatitudeDeg: 4,
 };
 
@@ -45,34 +45,51 @@ const VOLCANOES: readonly RoundFeature[] = [
   [147.2, 25, 3.4], // Elysium Mons
 ];
 
-const CALDERA_RADIUS_RATIO = 0.22;
+/** Concentric terraces, as fractions of a volcano's radius, add up to a smooth cone. */
+const TERRACE_RADIUS_RATIOS = [1.06, 0.95, 0.8];
+const CALDERA_RADIUS_RATIO = 0.26;
 
 const CRATER_SHADING: readonly Crescent[] = [
   { bulges: [1, -0.8], color: '#4A2414', opacity: 0.1 },
-  { bulges: [1, 0.6], color: '#34180E', opacity: 0.24 },
-  { bulges: [-0.76, -1.04], color: '#FFD2A0', opacity: 0.28 },
+  { bulges: [1, 0.6], color: '#2A140E', opacity: 0.28 },
+  { bulges: [-0.76, -1.04], color: '#FFD2A0', opacity: 0.3 },
 ];
 
 const VOLCANO_SHADING: readonly Crescent[] = [
-  { bulges: [1, -1], color: '#9A4A26', opacity: 0.24 },
-  { bulges: [1, 0.15], color: '#FFD6A4', opacity: 0.2 },
-  { bulges: [1, 0.65], color: '#FFD6A4', opacity: 0.3 },
-  { bulges: [-0.35, -1], color: '#5A2410', opacity: 0.14 },
-  { bulges: [-0.8, -1.1], color: '#5A2410', opacity: 0.26 },
+  { bulges: [1, -1], color: '#9A4A26', opacity: 0.09 },
+  { bulges: [1, 0.48], color: '#FFE0B4', opacity: 0.2 },
+  { bulges: [-0.5, -1.08], color: '#5A2410', opacity: 0.12 },
 ];
+
+const LIT_CANYON_WALL = { fill: '#FFC890', fillOpacity: 0.22, transform: 'translate(3 8)' };
 
 /** Lava has buried the old craters of the Tharsis plateau. */
 function isOutsideTharsis(crater: RoundFeature): boolean {
   return crater[0] < 195 || crater[0] > 295 || crater[1] < -30;
 }
 
+function scaleVolcanoes(ratio: number): RoundFeature[] {
+  return VOLCANOES.map(([longitudeDeg, latitudeDeg, radiusDeg]) => [
+    longitudeDeg,
+    latitudeDeg,
+    radiusDeg * ratio,
+  ]);
+}
+
+function drawCanyons(camera: Camera): Shape[] {
+  const floors = drawContours(camera, maps.large.canyons, { color: '#4A2218', opacity: 0.66 });
+  const litWalls = floors.slice(0, 1).map((floor) => ({ ...floor, ...LIT_CANYON_WALL }));
+  return [...litWalls, ...floors];
+}
+
 function drawLandforms(camera: Camera): Shape[] {
-  const calderas = VOLCANOES.map(([longitudeDeg, latitudeDeg, radiusDeg]): RoundFeature => {
-    return [longitudeDeg, latitudeDeg, radiusDeg * CALDERA_RADIUS_RATIO];
-  });
+  const calderas = scaleVolcanoes(CALDERA_RADIUS_RATIO);
   const highlandCraters = scatterCraters(HIGHLAND_CRATERS).filter(isOutsideTharsis);
   return [
-    ...drawRelief(camera, VOLCANOES, VOLCANO_SHADING),
+    ...drawCanyons(camera),
+    ...TERRACE_RADIUS_RATIOS.flatMap((ratio) =>
+      drawRelief(camera, scaleVolcanoes(ratio), VOLCANO_SHADING),
+    ),
     ...drawRelief(camera, [...NAMED_CRATERS, ...highlandCraters, ...calderas], CRATER_SHADING),
   ];
 }
@@ -81,15 +98,15 @@ export function createMars({ detail }: WorldOptions): World {
   const map = maps[detail];
   return {
     defaultLongitudeEastDeg: 55,
-    viewLatitudeDeg: 10,
+    viewLatitudeDeg: 11,
     flattening: 0.0059,
-    shadowColor: '#2A0C06',
+    shadowColor: '#3A0E06',
+    limbDarkening: 0.34,
     atmosphere: { color: '#F5BE9C', opacity: 0.42 },
     drawSurface: (camera) => [
-      drawDisc('#D47A44'),
-      ...drawContours(camera, map.dust, { color: '#EC9C58', coreColor: '#FBCB92', opacity: 0.72 }),
-      ...drawContours(camera, map.dark, { color: '#97482A', coreColor: '#2A2528', opacity: 0.82 }),
-      ...drawContours(camera, map.canyons, { color: '#4A2218', opacity: 0.6 }),
+      drawDisc('#D37843'),
+      ...drawContours(camera, map.dust, { color: '#EC9C58', coreColor: '#FFD8A4', opacity: 0.76 }),
+      ...drawContours(camera, map.dark, { color: '#84462E', coreColor: '#141E2A', opacity: 0.82 }),
       ...(detail === 'large' ? drawLandforms(camera) : []),
       ...drawContours(camera, map.ice, { color: '#FFF1E6', coreColor: '#FFFFFF', opacity: 0.96 }),
     ],

@@ -22,16 +22,16 @@ const BASINS: readonly RoundFeature[] = [
 
 const CRATER_FIELD = {
   seed: 1974,
-  count: 620,
-  minRadiusDeg: 0.65,
-  maxRadiusDeg: 3.4,
+  count: 820,
+  minRadiusDeg: 0.6,
+  maxRadiusDeg: 3.1,
   maxLatitudeDeg: 90,
 };
 
 const CRATER_SHADING: readonly Crescent[] = [
   { bulges: [1, -0.85], color: '#3A3632', opacity: 0.13 },
-  { bulges: [1, 0.55], color: '#26221F', opacity: 0.34 },
-  { bulges: [-0.75, -1.05], color: '#FFF8EA', opacity: 0.36 },
+  { bulges: [1, 0.55], color: '#26221F', opacity: 0.42 },
+  { bulges: [-0.75, -1.05], color: '#FFF8EA', opacity: 0.42 },
 ];
 
 function drawCraters(camera: Camera): Shape[] {
@@ -44,12 +44,13 @@ export function createMercury({ detail }: WorldOptions): World {
     defaultLongitudeEastDeg: 178,
     viewLatitudeDeg: 8,
     shadowColor: '#14110F',
+    limbDarkening: 0.5,
     drawSurface: (camera) => [
-      drawDisc('#ABA295'),
-      ...drawContours(camera, map.dark, { color: '#6B665F', coreColor: '#4A4C54', opacity: 0.7 }),
-      ...drawContours(camera, map.plains, { color: '#D6BE98', opacity: 0.7 }),
+      drawDisc('#B5AB9D'),
+      ...drawContours(camera, map.dark, { color: '#6B655D', coreColor: '#3C3F4A', opacity: 0.7 }),
+      ...drawContours(camera, map.plains, { color: '#D8BF98', opacity: 0.62 }),
       ...(detail === 'large' ? drawCraters(camera) : drawRelief(camera, BASINS, CRATER_SHADING)),
-      ...drawContours(camera, map.rays, { color: '#F7F5EE', opacity: 0.66 }),
+      ...drawContours(camera, map.rays, { color: '#F7F5EE', coreColor: '#FFFFFF', opacity: 0.74 }),
     ],
   };
 }

@@ -1,4 +1,4 @@
-import { drawStraightBands, type BandProfile } from '../sphere/bands';
+import { drawCurvedBands, drawStraightBands, type BandProfile } from '../sphere/bands';
 import { drawContours } from '../sphere/contours';
 import maps from './data/neptune.json';
 import type { World, WorldOptions } from './world';
@@ -6,26 +6,30 @@ import type { World, WorldOptions } from './world';
 /** The true pale blue; the deep blue of the Voyager pictures was enhanced. */
 const HAZE: BandProfile = [
   [-90, '#8FC0E6'],
-  [-60, '#6C9FD6'],
-  [-42, '#8DBFEA'],
-  [-18, '#82B6E8'],
-  [4, '#93C6EF'],
-  [30, '#85B9E9'],
-  [90, '#6C9FD6'],
+  [-56, '#5F95D8'],
+  [-40, '#8DC1EE'],
+  [-20, '#76ADE8'],
+  [2, '#97CBF3'],
+  [16, '#7FB6EC'],
+  [34, '#8CC1EF'],
+  [58, '#6BA2E0'],
+  [90, '#7DB0E4'],
 ];
 
 export function createNeptune({ detail }: WorldOptions): World {
   const map = maps[detail];
   return {
     defaultLongitudeEastDeg: 0,
-    viewLatitudeDeg: 0,
+    viewLatitudeDeg: 12,
     rollDeg: -28.32,
     flattening: 0.0171,
-    shadowColor: '#0A2050',
+    shadowColor: '#0A2866',
+    limbDarkening: 0.5,
     atmosphere: { color: '#AEDAFF', opacity: 0.55 },
     drawSurface: (camera) => [
-      drawStraightBands(camera, HAZE),
-      ...drawContours(camera, map.belts, { color: '#4F86CC', opacity: 0.36 }),
+      ...(detail === 'large'
+        ? drawCurvedBands(camera, HAZE, 0.012)
+        : [drawStraightBands(camera, HAZE)]),
       ...drawContours(camera, map.clouds, {
         color: '#E4F4FF',
         coreColor: '#FFFFFF',

@@ -2,7 +2,7 @@ import { seededRandom } from '../random';
 import type { Shape } from '../shapes';
 import {
   drawCurvedBands,
-  drawNorthCap,
+  drawSteppedBands,
   drawStraightBands,
   type BandProfile,
 } from '../sphere/bands';
@@ -86,10 +86,6 @@ function drawClouds(camera: Camera, detail: Detail): Shape[] {
   return [...drawCurvedBands(camera, CLOUD_BANDS, 0.045), drawHexagon(camera)];
 }
 
-function drawRingMatchedBands(camera: Camera): Shape[] {
-  return RING_MATCHED_BANDS.map(([latitudeDeg, color]) => drawNorthCap(camera, latitudeDeg, color));
-}
-
 function buildRingletsPath(seed: number): string {
   const random = seededRandom(seed);
   const scatterRinglets = ({ innerRadii, outerRadii }: Annulus): Annulus[] => {
@@ -117,13 +113,14 @@ export function createSaturn({ appearance, detail }: WorldOptions): World {
   return {
     defaultLongitudeEastDeg: 0,
     // A fixed opening: the true one often hides the Cassini Division.
-    viewLatitudeDeg: 25,
-    rollDeg: -20,
+    viewLatitudeDeg: 20.5,
+    rollDeg: -26.73,
     flattening: 0.098,
     shadowColor: isRingMatched ? '#2A2622' : '#2A1B0A',
+    limbDarkening: 0.48,
     rings: RINGS[detail],
     drawRinglets,
     drawSurface: (camera) =>
-      isRingMatched ? drawRingMatchedBands(camera) : drawClouds(camera, detail),
+      isRingMatched ? drawSteppedBands(camera, RING_MATCHED_BANDS) : drawClouds(camera, detail),
   };
 }

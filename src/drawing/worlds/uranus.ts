@@ -19,7 +19,6 @@ const HAZE: BandProfile = [
 /** Radii are true; the widths are exaggerated, as the real ones are under 100 km. */
 const RINGS: Record<Detail, readonly Ring[]> = {
   large: [
-    { innerRadii: 1.5, outerRadii: 1.98, colors: ['#24405E', '#8FC0D8', '#5A86A8'], opacity: 0.14 },
     { innerRadii: 1.645, outerRadii: 1.657, colors: ['#B5D8E6'], opacity: 0.3 },
     { innerRadii: 1.745, outerRadii: 1.757, colors: ['#B5D8E6'], opacity: 0.4 },
     { innerRadii: 1.782, outerRadii: 1.794, colors: ['#B5D8E6'], opacity: 0.4 },
@@ -33,10 +32,11 @@ const RINGS: Record<Detail, readonly Ring[]> = {
 export function createUranus({ detail }: WorldOptions): World {
   return {
     defaultLongitudeEastDeg: 0,
-    viewLatitudeDeg: detail === 'large' ? 34 : 20,
+    viewLatitudeDeg: 24,
     rollDeg: -97.77,
     flattening: 0.0229,
     shadowColor: '#0A3044',
+    limbDarkening: 0.4,
     atmosphere: { color: '#BFF2F5', opacity: 0.5 },
     rings: RINGS[detail],
     drawSurface: (camera) => [

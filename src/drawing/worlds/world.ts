@@ -20,6 +20,8 @@ export interface World {
   rollDeg?: number;
   flattening?: number;
   shadowColor: string;
+  /** The opacity of `shadowColor` at the limb. */
+  limbDarkening: number;
   atmosphere?: { color: string; opacity: number };
   twilight?: TwilightProfile;
   /** Innermost first. */
