@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { Icon } from '../controls/Icon';
 import { MutedText } from '../controls/MutedText';
 import { Touchable } from '../controls/Touchable';
+
+export const RADIO_CARD_BORDER_PT = 2;
 
 export interface RadioOption<Value> {
   value: Value;
@@ -13,9 +15,29 @@ export interface RadioOption<Value> {
   picture?: ReactNode;
 }
 
-interface CardProps extends Omit<RadioOption<unknown>, 'value'> {
+export interface RadioState {
   isChosen: boolean;
   onPress: () => void;
+}
+
+interface FrameProps extends RadioState {
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function RadioCardFrame({ isChosen, onPress, style, children }: FrameProps): ReactElement {
+  const { colors } = useTheme();
+  const borderColor = isChosen ? colors.primary : colors.surfaceVariant;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.frame, { backgroundColor: colors.surfaceVariant, borderColor }, style]}
+    >
+      {children}
+    </Touchable>
+  );
 }
 
 export function RadioCard({
@@ -24,21 +46,10 @@ export function RadioCard({
   picture,
   isChosen,
   onPress,
-}: CardProps): ReactElement {
+}: Omit<RadioOption<unknown>, 'value'> & RadioState): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isChosen}
-      onPress={onPress}
-      style={[
-        styles.card,
-        {
-          backgroundColor: colors.surfaceVariant,
-          borderColor: isChosen ? colors.primary : colors.surfaceVariant,
-        },
-      ]}
-    >
+    <RadioCardFrame isChosen={isChosen} onPress={onPress} style={styles.card}>
       <Icon
         name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
         color={isChosen ? colors.primary : colors.onSurfaceVariant}
@@ -49,7 +60,7 @@ export function RadioCard({
         {description ? <MutedText variant="bodySmall">{description}</MutedText> : null}
       </View>
       {picture}
-    </Touchable>
+    </RadioCardFrame>
   );
 }
 
@@ -78,6 +89,7 @@ export function RadioCards<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.gap },
+  frame: { borderWidth: RADIO_CARD_BORDER_PT, borderRadius: RADIUS.card },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,8 +97,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: 10,
     paddingVertical: SPACE.gap,
-    borderWidth: 2,
-    borderRadius: RADIUS.card,
   },
   words: { flex: 1 },
 });
