@@ -25,5 +25,15 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seed.ts'],
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
     },
+    {
+      displayName: 'ios',
+      preset: 'jest-expo',
+      roots,
+      moduleNameMapper,
+      testMatch: ['<rootDir>/test/ios/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/ios/globalSetup.js',
+      setupFiles: ['<rootDir>/test/seed.ts'],
+      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
+    },
   ],
 };

@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { runScript } = require('./scripts/runScript');
+
+runScript('buildIosWidgets.ts');
 
 const config = getDefaultConfig(__dirname);
 

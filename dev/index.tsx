@@ -8,7 +8,9 @@ import { createBrowserNotifier } from './browserNotifier';
 import { emulateFontScale } from './emulateFontScale';
 import { seedSampleMissions } from './sampleMissions';
 import { createBrowserSharedStore } from './browserSharedStore';
+import { PreviewLayout } from './preview/PreviewLayout';
 
+const sharedStore = createBrowserSharedStore();
 const services = createServices({
   clock: () => Date.now(),
   settingsStorage: AsyncStorage,
@@ -17,9 +19,13 @@ const services = createServices({
   openSystemSetting,
   playFinishHaptic,
   keepScreenAwake,
-  sharedStore: createBrowserSharedStore(),
+  sharedStore,
 });
 
 emulateFontScale();
 void seedSampleMissions(services.missions);
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <PreviewLayout services={services} sharedStore={sharedStore}>
+    <App services={services} />
+  </PreviewLayout>
+));

@@ -1,6 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const phoneConfig = require('../metro.config');
+const { runScript } = require('../scripts/runScript');
+
+runScript('buildIosWidgetRuntime.ts');
 
 const config = getDefaultConfig(__dirname);
 
