@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AppearanceCards } from '@/components/forms/AppearanceCards';
 import { RadioCards } from '@/components/forms/RadioCards';
 import { Segmented } from '@/components/forms/Segmented';
 import { OutlinedGroup } from '@/components/layouts/OutlinedGroup';
@@ -56,6 +57,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </OutlinedGroup>
         <KeepAwakeSetting />
+        <OutlinedGroup legend="Planets">
+          <AppearanceCards />
+        </OutlinedGroup>
         <OutlinedGroup legend="Theme">
           <Segmented
             label="Theme"

@@ -54,7 +54,7 @@ export const ABOUT = {
       ],
       [
         'Pictures and type',
-        'Coastlines from Natural Earth (public domain). Nunito (SIL Open Font License 1.1). Material Design Icons by Pictogrammers (Apache 2.0).',
+        'Coastlines from Natural Earth (public domain). City lights from GeoNames (CC BY 4.0). Nunito (SIL Open Font License 1.1). Material Design Icons by Pictogrammers (Apache 2.0).',
       ],
       [
         'Software',
