@@ -1,7 +1,7 @@
 // react-native-web has no system text size, so `?fontScale=2` emulates a phone's 200% setting.
 import { Dimensions, type TextProps } from 'react-native';
 
-const TEXT_SELECTOR = '[dir], input';
+const UNSCALED_TEXT_SELECTOR = '#root :is([dir], span, input):not([data-font-scale])';
 
 interface Fiber {
   return: Fiber | null;
@@ -19,16 +19,22 @@ function getMaxFontScale(element: Element): number {
   return Infinity;
 }
 
+function scaleText(element: HTMLElement, fontScale: number): void {
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+  if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+  element.dataset.fontScale = String(fontScale);
+}
+
 export function emulateFontScale(): void {
   const fontScale = Number(new URLSearchParams(location.search).get('fontScale'));
   if (!fontScale) return;
 
   Dimensions.get('window').fontScale = fontScale;
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(`#root :is(${TEXT_SELECTOR})`)) {
-      const isNestedText = element.parentElement?.closest(TEXT_SELECTOR);
-      if (isNestedText || element.style.zoom) continue;
-      element.style.zoom = String(Math.min(fontScale, getMaxFontScale(element)));
-    }
+    // Children first, so that nested text does not inherit a size that is already scaled.
+    const elements = [...document.querySelectorAll<HTMLElement>(UNSCALED_TEXT_SELECTOR)].reverse();
+    for (const element of elements)
+      scaleText(element, Math.min(fontScale, getMaxFontScale(element)));
   }).observe(document.body, { childList: true, subtree: true });
 }
