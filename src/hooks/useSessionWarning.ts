@@ -15,10 +15,7 @@ export function useSessionWarning(): SessionWarning | null {
   const { sessionRunner, device } = useServices();
   const notify = useNotify();
   const failure = useSessionState((state) => state.failure);
-  // The permission reads as denied until the system prompt is answered.
-  const problem = useSessionState((state) =>
-    state.isAskingPermission ? null : state.alertProblem,
-  );
+  const problem = useSessionState((state) => state.alertProblem);
 
   const retryAction = { label: 'Try again', onPress: () => void sessionRunner.sync() };
   const createSettingsAction = (setting: SystemSetting): SessionWarning['action'] => ({
