@@ -1,8 +1,8 @@
-// All coordinates are in points, with the track along y = 0.
+// Track, trail and marker coordinates are in points, with the track along y = 0.
 import { SKY } from '@/constants/colors';
 import { dotsPath } from './paths';
 import { drawGlow } from './progressRing';
-import type { Drawing, Shape } from './shapes';
+import type { Drawing, Gradient, Shape } from './shapes';
 
 export const PULSE_RADIUS_PT = 14;
 export const TRAIL_LENGTH_PT = 84;
@@ -59,5 +59,18 @@ export function drawPulseMarker(hasGlow: boolean): Drawing {
   return {
     viewBox: [-PULSE_RADIUS_PT, -PULSE_RADIUS_PT, 2 * PULSE_RADIUS_PT, 2 * PULSE_RADIUS_PT],
     shapes: hasGlow ? [drawGlow(SKY.sunlight, PULSE_RADIUS_PT, 1, 0.15), core] : [core],
+  };
+}
+
+/** Fades out the stars behind the captions, where they would look like punctuation. */
+export function drawCaptionScrim(): Drawing {
+  const stops: Gradient['stops'] = [
+    [0, SKY.bottom, 0],
+    [0.55, SKY.bottom],
+  ];
+  const fill: Gradient = { kind: 'linearGradient', x1: 0, y1: 0, x2: 0, y2: 100, stops };
+  return {
+    viewBox: [0, 0, 100, 100],
+    shapes: [{ kind: 'rect', x: 0, y: 0, width: 100, height: 100, fill }],
   };
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Page } from '@/components/layouts/Page';
 import { PresetsPage } from '@/components/timer/PresetsPage';
 import { SessionPage } from '@/components/timer/SessionPage';
+import { BRAND } from '@/constants/colors';
 import { useActiveSession, useSessionState } from '@/contexts/session';
 import type { ScreenProps } from '../routes';
 
@@ -10,7 +12,17 @@ export function TimerScreen({ navigation }: ScreenProps<'Timer'>): ReactElement 
   const isLoaded = useSessionState((state) => state.isLoaded);
   const session = useActiveSession();
 
-  if (!isLoaded) return <Page title="Timer">{null}</Page>;
+  if (!isLoaded) {
+    return (
+      <Page title="Timer">
+        <ActivityIndicator
+          aria-label="Loading"
+          color={BRAND.fill}
+          style={StyleSheet.absoluteFill}
+        />
+      </Page>
+    );
+  }
   if (session) {
     return <SessionPage session={session} onOpenPresets={() => navigation.navigate('Presets')} />;
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SKY } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
@@ -11,7 +11,7 @@ import { KeyValue } from '../modals/KeyValue';
 import { Sky } from '../sky/Sky';
 import { ProgressArc, ProgressRing } from './ProgressRing';
 
-const RING_SIZE_PT = 148;
+const RING_WINDOW_HEIGHT_FRACTION = 0.2;
 
 interface Props {
   session: Session;
@@ -20,6 +20,7 @@ interface Props {
 }
 
 export function FinishDialog({ session, onRestart, onDismiss }: Props): ReactElement {
+  const ringSizePt = Math.round(useWindowDimensions().height * RING_WINDOW_HEIGHT_FRACTION);
   return (
     <Dialog
       title={finishTitle(session.planet)}
@@ -30,7 +31,7 @@ export function FinishDialog({ session, onRestart, onDismiss }: Props): ReactEle
       ]}
     >
       <Sky style={styles.sky}>
-        <ProgressRing length={session} sizePt={RING_SIZE_PT}>
+        <ProgressRing length={session} sizePt={ringSizePt}>
           <ProgressArc planetMinutes={session.planetMinutes} sweepDeg={360} />
         </ProgressRing>
         <Text variant="bodyMedium" style={styles.result}>

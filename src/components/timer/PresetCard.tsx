@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PLANET_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import { rowSpread } from '@/drawing/globe';
@@ -16,6 +16,9 @@ import { Figure, FigureCard } from '../lists/FigureCard';
 import { Planet } from '../sky/Planet';
 
 const PLANET_SIZE_PT = 32;
+const MAX_RING_SPAN_PT = 40;
+/** Below this window width the lengths would wrap beside the planet. */
+const PLANET_MIN_WINDOW_WIDTH_PT = 360;
 
 interface Props {
   plan: SessionPlan;
@@ -24,6 +27,10 @@ interface Props {
 }
 
 export function PresetCard({ plan, onEdit, onStart }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isPlanetVisible = width / fontScale >= PLANET_MIN_WINDOW_WIDTH_PT;
+  const planetSizePt = Math.min(PLANET_SIZE_PT, MAX_RING_SPAN_PT / rowSpread(plan.planet));
+
   return (
     <FigureCard
       testID="preset-card"
@@ -43,12 +50,11 @@ export function PresetCard({ plan, onEdit, onStart }: Props): ReactElement {
       }
     >
       <View style={styles.details}>
-        <View style={styles.planet}>
-          <Planet
-            planet={plan.planet}
-            sizePt={PLANET_SIZE_PT / Math.sqrt(rowSpread(plan.planet))}
-          />
-        </View>
+        {isPlanetVisible && (
+          <View style={styles.planet}>
+            <Planet planet={plan.planet} sizePt={planetSizePt} />
+          </View>
+        )}
         <View style={styles.lengths}>
           <MutedText variant="bodySmall">{formatPlanetLength(plan)}</MutedText>
           {plan.planet !== 'earth' && (

@@ -6,9 +6,9 @@ import type { SessionLength } from '@/models/session';
 import { Picture } from '../sky/Picture';
 import { Planet } from '../sky/Planet';
 
-/** Fractions of the ring's size. Saturn's drawing includes its rings. */
+/** Fractions of the ring's size. A ringed planet's drawing includes its rings. */
 const GLOBE_FRACTION = 0.7;
-const SATURN_FRACTION = 0.8;
+const RINGED_GLOBE_FRACTION = 0.8;
 
 interface ProgressArcProps {
   planetMinutes: number;
@@ -35,7 +35,7 @@ interface ProgressRingProps {
 export function ProgressRing({ length, sizePt, children }: ProgressRingProps): ReactElement {
   const { planet, planetMinutes } = length;
   const track = useMemo(() => drawRingTrack(planet, planetMinutes), [planet, planetMinutes]);
-  const drawingSizePt = sizePt * (planet === 'saturn' ? SATURN_FRACTION : GLOBE_FRACTION);
+  const drawingSizePt = sizePt * (rowSpread(planet) > 1 ? RINGED_GLOBE_FRACTION : GLOBE_FRACTION);
 
   return (
     <View style={[styles.ring, { width: sizePt, height: sizePt }]}>

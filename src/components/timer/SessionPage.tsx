@@ -4,25 +4,24 @@ import { Text } from 'react-native-paper';
 import { BRAND } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
 import { sessionTitle } from '@/format/session';
-import { useSessionActions } from '@/hooks/useSessionActions';
 import { useSessionWarning } from '@/hooks/useSessionWarning';
+import { useSkySize } from '@/hooks/useSkySize';
 import type { Session } from '@/models/session';
 import { getCountdownTickDelayMs } from '@/models/sessionTicks';
-import { ActionButton } from '../controls/ActionButton';
 import { Touchable } from '../controls/Touchable';
 import { Banner } from '../layouts/Banner';
 import { SkyPage } from '../layouts/SkyPage';
 import { Countdown } from './Countdown';
+import { PulseFacts } from './PulseFacts';
+import { SessionButtons } from './SessionButtons';
 import { SessionSky } from './SessionSky';
 import { SessionTicker } from './SessionTicker';
 
+// Estimates at the default font scale. The page scrolls if the content is taller.
 const CONTROLS_HEIGHT_PT = 300;
-const BANNER_HEIGHT_PT = 64;
-
-const TOGGLES = {
-  pause: { label: 'Pause', icon: 'pause', testID: 'session-pause' },
-  resume: { label: 'Resume', icon: 'play', testID: 'session-resume' },
-} as const;
+const COMPACT_CONTROLS_HEIGHT_PT = 224;
+const BANNER_HEIGHT_PT = 72;
+const COMPACT_BELOW_HEIGHT_PT = 620;
 
 interface Props {
   session: Session;
@@ -31,14 +30,16 @@ interface Props {
 
 /** A running or paused session. */
 export function SessionPage({ session, onOpenPresets }: Props): ReactElement {
-  const { trySendCommand } = useSessionActions();
   const warning = useSessionWarning();
   const getTickDelayMs = useCallback(
     (nowMs: number) => getCountdownTickDelayMs(session, nowMs),
     [session],
   );
-  const toggleType = session.state === 'running' ? 'pause' : 'resume';
-  const reservedHeightPt = CONTROLS_HEIGHT_PT + (warning ? BANNER_HEIGHT_PT : 0);
+
+  const { isWide, heightPt } = useSkySize();
+  const bannerHeightPt = warning ? BANNER_HEIGHT_PT : 0;
+  const isCompact = isWide || heightPt - bannerHeightPt < COMPACT_BELOW_HEIGHT_PT;
+  const controlsHeightPt = isCompact ? COMPACT_CONTROLS_HEIGHT_PT : CONTROLS_HEIGHT_PT;
 
   return (
     <SessionTicker session={session} msUntilChange={getTickDelayMs}>
@@ -51,23 +52,13 @@ export function SessionPage({ session, onOpenPresets }: Props): ReactElement {
             </Text>
           </Touchable>
         }
-        sky={<SessionSky session={session} reservedHeightPt={reservedHeightPt} />}
+        sky={<SessionSky session={session} reservedHeightPt={controlsHeightPt + bannerHeightPt} />}
       >
         {warning && <Banner testID="session-banner" {...warning} />}
         <View style={styles.controls}>
           <Countdown session={session} />
-          <View style={styles.buttons}>
-            <ActionButton
-              {...TOGGLES[toggleType]}
-              onPress={() => trySendCommand({ type: toggleType, id: session.id })}
-            />
-            <ActionButton
-              label="Cancel"
-              tone="outlined"
-              testID="session-cancel"
-              onPress={() => trySendCommand({ type: 'cancel', id: session.id })}
-            />
-          </View>
+          <SessionButtons session={session} isCompact={isCompact} />
+          {isWide && session.planet !== 'earth' && <PulseFacts session={session} />}
         </View>
       </SkyPage>
     </SessionTicker>
@@ -82,7 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   presetsLabel: { color: BRAND.onFill },
-  controls: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACE.gutter },
-  // Inset past the list's Start buttons, so that a double tap on one cannot hit Cancel.
-  buttons: { gap: 10, paddingHorizontal: TOUCH_TARGET_PT + SPACE.gap },
+  controls: { flexGrow: 1, justifyContent: 'space-evenly', gap: SPACE.gap },
 });

@@ -17,8 +17,8 @@ export function StartDialog({
 }: StartConfirmation): ReactElement {
   const isLong = isLongSession(plan);
   const sentences = [
-    replacedSession && `“${sessionTitle(replacedSession)}” will be cancelled to start this one.`,
-    isLong && 'This session runs for more than 24 Earth hours.',
+    replacedSession && `“${sessionTitle(replacedSession)}” will be cancelled.`,
+    isLong && 'The new session runs for more than 24 Earth hours.',
   ];
   const keyValue = isLong
     ? { value: formatEarthLength(plan), caption: `on Earth, for ${formatPlanetLength(plan)}` }
