@@ -38,7 +38,7 @@ function drawMars(): Shape {
     planet: 'mars',
     appearance: DEFAULT_APPEARANCE,
     detail: 'large',
-    centreLongitudeEastDeg: -52,
+    centreLongitudeEastDeg: 82,
   });
   const noonLight: Gradient = {
     kind: 'radialGradient',
@@ -46,7 +46,7 @@ function drawMars(): Shape {
     cy: -62,
     r: 158,
     stops: [
-      [0, '#FFE2A8', 0.3],
+      [0, '#FFE2A8', 0.22],
       [0.45, '#FFB060', 0],
       [0.55, '#3A0E14', 0],
       [0.78, '#2A0C1C', 0.36],

@@ -108,6 +108,6 @@ export const EARTH_CLOUD_TINTS: TintSources = {
       return weather(applyVortices(point, CYCLONES)) + tropicalBand + stormTracks - dryness;
     },
     large: { levels: [0.26, 0.38, 0.5, 0.64, 0.8], pointCount: 3100 },
-    small: { levels: [0.42], pointCount: 130 },
+    small: { levels: [0.3, 0.55], pointCount: 190 },
   },
 };

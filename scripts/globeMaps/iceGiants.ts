@@ -29,6 +29,6 @@ export const NEPTUNE_TINTS: TintSources = {
       return activity * (0.2 + 0.7 * cloudCover(point) + 0.7 * cirrus(point));
     },
     large: { levels: [0.14, 0.28, 0.42, 0.6], pointCount: 520 },
-    small: { levels: [0.3], pointCount: 30 },
+    small: { levels: [0.2, 0.5], pointCount: 44 },
   },
 };

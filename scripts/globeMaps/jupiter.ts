@@ -126,7 +126,7 @@ export const JUPITER_TINTS: TintSources = {
   belts: {
     field: mapToSphere(sampleDarkness),
     large: { levels: [0.12, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 3900 },
-    small: { levels: [0.3, 0.62], pointCount: 70 },
+    small: { levels: [0.25, 0.5, 0.8], pointCount: 170 },
   },
   festoons: {
     field: mapToSphere((point) => sampleRegions(FESTOONS, traceFlow(point), 1.6)),
@@ -150,6 +150,6 @@ export const JUPITER_TINTS: TintSources = {
       );
     }),
     large: { levels: [-0.06, 0.04, 0.25, 0.5, 0.72], pointCount: 130 },
-    small: { levels: [-0.5], pointCount: 8 },
+    small: { levels: [-0.4, 0.2], pointCount: 14 },
   },
 };

@@ -68,7 +68,7 @@ export const MARS_TINTS: TintSources = {
     field: (point) =>
       sampleRegions(DUSTY_REGIONS, warpCoarsely(point), 8) + 0.26 * dustNoise(point),
     large: { levels: [0.1, 0.3, 0.5, 0.7, 0.9], pointCount: 850 },
-    small: { levels: [0.45], pointCount: 36 },
+    small: { levels: [0.4, 0.8], pointCount: 44 },
   },
   dark: {
     field(point) {
@@ -80,7 +80,7 @@ export const MARS_TINTS: TintSources = {
       return basinMask * (darkness + (0.07 + 0.22 * darkness) * mottling(point));
     },
     large: { levels: [0.09, 0.21, 0.33, 0.46, 0.59, 0.72, 0.85, 0.98], pointCount: 3600 },
-    small: { levels: [0.3, 0.66], pointCount: 130 },
+    small: { levels: [0.25, 0.5, 0.75], pointCount: 210 },
   },
   canyons: {
     field: (point) => sampleRegions(VALLES_MARINERIS, warpFinely(point), 1.2),
@@ -92,6 +92,6 @@ export const MARS_TINTS: TintSources = {
       return smoothStep(64, 84, latitudeDeg) + smoothStep(-56, -76, latitudeDeg);
     },
     large: { levels: [0.2, 0.45, 0.7], pointCount: 220 },
-    small: { levels: [0.05], pointCount: 16 },
+    small: { levels: [0.1], pointCount: 16 },
   },
 };

@@ -80,11 +80,11 @@ export const MERCURY_TINTS: TintSources = {
   plains: {
     field: (point) => samplePlains(point) * (1 - 0.3 * terrain(point)),
     large: { levels: [0.2, 0.45, 0.72, 1], pointCount: 300 },
-    small: { levels: [0.65], pointCount: 14 },
+    small: { levels: [0.5, 0.85], pointCount: 24 },
   },
   rays: {
     field: (point) => Math.max(...rayFields.map((field) => field(point))),
     large: { levels: [0, 0.3, 0.55, 0.85, 1.2, 1.5, 1.7], pointCount: 760 },
-    small: { levels: [0.4], pointCount: 30 },
+    small: { levels: [0.25, 0.8], pointCount: 60 },
   },
 };

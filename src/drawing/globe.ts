@@ -47,7 +47,7 @@ const WORLD_FACTORIES: Record<PlanetId, (options: WorldOptions) => World> = {
   neptune: createNeptune,
 };
 
-const ROW_SPREADS: Partial<Record<PlanetId, number>> = { saturn: 1.7, uranus: 1.25 };
+const ROW_SPREADS: Partial<Record<PlanetId, number>> = { saturn: 1.7, uranus: 1.2 };
 const DRAWING_RADIUS = 100;
 const FIXED_SUN_AZIMUTH_DEG = -36;
 const FIXED_SUN_LATITUDE_DEG = 24;

@@ -1,5 +1,5 @@
-// Clips projected polygons at the limb by moving their hidden points onto it. This is about three
-// times as fast as d3-geo's general circle clip, which alone would exceed a frame without a JIT.
+// Clips projected polygons at the limb by moving their hidden points onto it. This is over twice
+// as fast as d3-geo's general circle clip, which alone would exceed a frame without a JIT.
 import { SPHERE_RADIUS } from './disc';
 
 export interface PathWriter {

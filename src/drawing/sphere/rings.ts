@@ -1,7 +1,7 @@
 import { sinDeg } from '@/astronomy/math';
-import { SKY } from '@/constants/colors';
 import type { GradientStop, Shape } from '../shapes';
 import { createCentredGradient, SPHERE_RADIUS } from './disc';
+import { NIGHT_COLOR } from './terminator';
 
 export interface Annulus {
   innerRadii: number;
@@ -70,7 +70,7 @@ export function drawRingShadow(
     return {
       kind: 'path',
       d: `M${-halfWidth} 0${buildHalfEllipse(halfWidth, lengthRadii, true)}Z`,
-      fill: SKY.top,
+      fill: NIGHT_COLOR,
       fillOpacity: SHADOW_LAYER_OPACITY,
       transform: `rotate(${(-sunAzimuthDeg).toFixed(2)})`,
     };

@@ -1,7 +1,6 @@
 // The night side is one gradient, so that it is smooth and cheap to redraw. The terminator projects
 // to half an ellipse; the gradient follows the circle that fits it to within 3% of the radius.
 import { atan2Deg, sinDeg, type Vector } from '@/astronomy/math';
-import { SKY } from '@/constants/colors';
 import type { Gradient, GradientStop, Shape } from '../shapes';
 import { drawDisc, SPHERE_RADIUS } from './disc';
 
@@ -12,16 +11,17 @@ export type TwilightProfile = readonly (readonly [
   opacity: number,
 ])[];
 
-export const NIGHT_OPACITY = 0.64;
+/** Indigo, because black turns pale clouds a muddy grey. */
+export const NIGHT_COLOR = '#050D32';
 
 export const DEFAULT_TWILIGHT: TwilightProfile = [
-  [24, SKY.top, 0],
-  [15, SKY.top, 0.05],
-  [8, SKY.top, 0.16],
-  [3, SKY.top, 0.32],
-  [-1, SKY.top, 0.49],
-  [-5, SKY.top, 0.6],
-  [-10, SKY.top, NIGHT_OPACITY],
+  [26, '#341812', 0],
+  [16, '#341812', 0.05],
+  [9, '#2C1420', 0.16],
+  [3, '#1C102A', 0.34],
+  [-1, '#0F0E2E', 0.49],
+  [-5, NIGHT_COLOR, 0.6],
+  [-11, NIGHT_COLOR, 0.66],
 ];
 
 /** The circle meets the ellipse on the Sun's axis and at this distance from it. */
@@ -29,7 +29,7 @@ const FIT_HEIGHT_RADII = 0.85;
 /** Below this sagitta the circle is too large to render precisely, and a line fits as well. */
 const MIN_SAGITTA_RADII = 0.01;
 /** Covers the globe's antialiased edge. */
-const OVERLAP = 3;
+const EDGE_OVERLAP = 3;
 
 /** A gradient for a Sun in the +x direction, `phaseDeg` from the line of sight. */
 function createTwilightGradient(phaseDeg: number, profile: TwilightProfile): Gradient {
@@ -64,7 +64,7 @@ function createTwilightGradient(phaseDeg: number, profile: TwilightProfile): Gra
 export function drawTwilight(sun: Vector, profile: TwilightProfile): Shape {
   const phaseDeg = atan2Deg(Math.hypot(sun.x, sun.y), sun.z);
   return {
-    ...drawDisc(createTwilightGradient(phaseDeg, profile), SPHERE_RADIUS + OVERLAP),
+    ...drawDisc(createTwilightGradient(phaseDeg, profile), SPHERE_RADIUS + EDGE_OVERLAP),
     transform: `rotate(${atan2Deg(sun.y, sun.x).toFixed(2)})`,
   };
 }

@@ -28,7 +28,7 @@ export function createJupiter({ detail }: WorldOptions): World {
     flattening: 0.0649,
     shadowColor: '#22160E',
     limbDarkening: 0.46,
-    atmosphere: { color: '#E9DCC6', opacity: 0.26 },
+    atmosphere: { color: '#E9DCC6', opacity: 0.18 },
     drawSurface: (camera) => [
       drawStraightBands(camera, HAZE),
       ...drawContours(camera, map.belts, { color: '#A47C58', coreColor: '#8A3412', opacity: 0.88 }),

@@ -4,7 +4,7 @@ import { drawContours } from '../sphere/contours';
 import { drawDisc } from '../sphere/disc';
 import { drawRelief, scatterCraters, type Crescent, type RoundFeature } from '../sphere/relief';
 import maps from './data/mercury.json';
-import type { World, WorldOptions } from './world';
+import type { Detail, World, WorldOptions } from './world';
 
 const BASINS: readonly RoundFeature[] = [
   [87.9, -32.9, 8.4], // Rembrandt
@@ -20,12 +20,10 @@ const BASINS: readonly RoundFeature[] = [
   [169.4, 7.8, 2.8], // Mozart
 ];
 
-const CRATER_FIELD = {
-  seed: 1974,
-  count: 820,
-  minRadiusDeg: 0.6,
-  maxRadiusDeg: 3.1,
-  maxLatitudeDeg: 90,
+const CRATER_FIELDS = {
+  large: { seed: 1974, count: 820, minRadiusDeg: 0.6, maxRadiusDeg: 3.1, maxLatitudeDeg: 90 },
+  // Enlarged, because true craters would be smaller than a pixel.
+  small: { seed: 1974, count: 26, minRadiusDeg: 5.5, maxRadiusDeg: 11, maxLatitudeDeg: 90 },
 };
 
 const CRATER_SHADING: readonly Crescent[] = [
@@ -34,8 +32,9 @@ const CRATER_SHADING: readonly Crescent[] = [
   { bulges: [-0.75, -1.05], color: '#FFF8EA', opacity: 0.42 },
 ];
 
-function drawCraters(camera: Camera): Shape[] {
-  return drawRelief(camera, [...BASINS, ...scatterCraters(CRATER_FIELD)], CRATER_SHADING);
+function drawCraters(camera: Camera, detail: Detail): Shape[] {
+  const basins = detail === 'large' ? BASINS : [];
+  return drawRelief(camera, [...basins, ...scatterCraters(CRATER_FIELDS[detail])], CRATER_SHADING);
 }
 
 export function createMercury({ detail }: WorldOptions): World {
@@ -49,7 +48,7 @@ export function createMercury({ detail }: WorldOptions): World {
       drawDisc('#B5AB9D'),
       ...drawContours(camera, map.dark, { color: '#6B655D', coreColor: '#3C3F4A', opacity: 0.7 }),
       ...drawContours(camera, map.plains, { color: '#D8BF98', opacity: 0.62 }),
-      ...(detail === 'large' ? drawCraters(camera) : drawRelief(camera, BASINS, CRATER_SHADING)),
+      ...drawCraters(camera, detail),
       ...drawContours(camera, map.rays, { color: '#F7F5EE', coreColor: '#FFFFFF', opacity: 0.74 }),
     ],
   };

@@ -26,7 +26,7 @@ const RINGS: Record<Detail, readonly Ring[]> = {
     { innerRadii: 1.98, outerRadii: 2.02, colors: ['#DDF2F8'], opacity: 0.85 },
   ],
   // Not to scale: a true epsilon ring would halve the globe in a row of planets.
-  small: [{ innerRadii: 1.28, outerRadii: 1.38, colors: ['#DDF2F8'], opacity: 0.75 }],
+  small: [{ innerRadii: 1.26, outerRadii: 1.36, colors: ['#DDF2F8'], opacity: 0.75 }],
 };
 
 export function createUranus({ detail }: WorldOptions): World {
