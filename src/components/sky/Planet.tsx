@@ -2,11 +2,23 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanetId } from '@/astronomy';
 import { useSettings } from '@/contexts/settings';
-import { drawGlobe, rowSpread } from '@/drawing/globe';
+import { drawGlobe, rowSpread, type GlobeView } from '@/drawing/globe';
+import type { Drawing } from '@/drawing/shapes';
 import { appearanceOf } from '@/models/appearance';
 import { Picture } from './Picture';
 
 const LARGE_FROM_PT = 72;
+
+/** Strips, diagrams and list rows repeat the same few small globes, so each is projected once. */
+const smallGlobeCache = new Map<string, Drawing>();
+
+function getGlobe(view: GlobeView): Drawing {
+  if (view.detail === 'large') return drawGlobe(view);
+  const key = JSON.stringify(view);
+  const drawing = smallGlobeCache.get(key) ?? drawGlobe(view);
+  smallGlobeCache.set(key, drawing);
+  return drawing;
+}
 
 interface Props {
   planet: PlanetId;
@@ -19,7 +31,7 @@ export const Planet = memo(function Planet({ planet, sizePt }: Props): ReactElem
   const appearance = useSettings(appearanceOf);
   const detail = sizePt < LARGE_FROM_PT ? 'small' : 'large';
   const drawing = useMemo(
-    () => drawGlobe({ planet, appearance, detail }),
+    () => getGlobe({ planet, appearance, detail }),
     [planet, appearance, detail],
   );
 
