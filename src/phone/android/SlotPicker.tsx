@@ -9,7 +9,8 @@ import { MAX_WIDGETS_PER_KIND } from '@/constants/limits';
 import { formatWidgetName } from '@/format/widgetContent';
 import type { ResolvedWidget, WidgetSlot } from '@/models/widget';
 
-const PICTURE_SIZE_PT = 28;
+/** Small enough for Saturn's rings to clear the card's border. */
+const PICTURE_SIZE_PT = 24;
 
 interface Props {
   savedWidgets: readonly ResolvedWidget[];
