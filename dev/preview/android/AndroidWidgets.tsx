@@ -39,7 +39,7 @@ export function AndroidWidgets({ sharedState, utcMs, sessionRunner }: Props): Re
   }
 
   return (
-    <View testID="android-widgets" style={styles.list}>
+    <View style={styles.list}>
       {slots.map((slot) => (
         <View key={formatWidgetName(slot)} style={styles.frames}>
           {renderFrames(getWidgetContent(slot, sharedState, utcMs))}
