@@ -1,11 +1,9 @@
 // Instants as people type and read them. Nothing here depends on the device's time zone.
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/astronomy/units';
+import { parseISO } from 'date-fns/parseISO';
+import { modulo } from '@/astronomy/math';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/astronomy/units';
 import { FIRST_TYPED_YEAR, LAST_TYPED_YEAR } from '@/constants/limits';
-import type { ClockPrecision } from './clock';
-import { formatLocalDate, formatLocalTime } from './earthTime';
+import { formatClock, type ClockPrecision } from './clock';
 import { accept, refuse, tidyTyped, type Parsed } from './parsed';
 
 export const FIRST_TYPED_UTC_MS = Date.UTC(FIRST_TYPED_YEAR, 0);
@@ -13,16 +11,16 @@ export const LAST_TYPED_UTC_MS = Date.UTC(LAST_TYPED_YEAR + 1, 0) - 1;
 
 const EXAMPLE = '2012-08-06 05:17';
 
-/** By the kinds of a date's parts, in order: a number's count of digits, or M for a month's name. */
+/**
+ * Maps the shape of a date's tokens (a digit count, or M for a month name) to their fields:
+ * y year, m month, d day of the month, and r a token that is already in ISO 8601 form.
+ */
 const DATE_FORMATS: readonly (readonly [RegExp, string])[] = [
-  [/^4 [12] [12]$/, 'yyyy M d'],
-  [/^4 M [12]$/, 'yyyy MMMM d'],
-  [/^[12] M 4$/, 'd MMMM yyyy'],
-  [/^M [12] 4$/, 'MMMM d yyyy'],
-  [/^[12] [12] 4$/, 'd M yyyy'],
-  [/^[12] [12] 4$/, 'M d yyyy'],
-  [/^4 3$/, 'yyyy DDD'],
-  [/^8$/, 'yyyyMMdd'],
+  [/^4 [12M] [12]$/, 'ymd'],
+  [/^[12] [12M] 4$/, 'dmy'],
+  [/^[12M] [12] 4$/, 'mdy'],
+  [/^4 3$/, 'yr'],
+  [/^8$/, 'r'],
 ];
 const SHORT_YEAR = /^[12M] [12M] [12]$/;
 
@@ -47,6 +45,8 @@ const ZONE_HOURS = new Map(
 
 const MONTH =
   /^(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(tember)?|oct(ober)?|(nov|dec)(ember)?)$/;
+const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const WEEKDAY = /^(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?$/;
 const FILLER = /^(at|on|of|the|st|nd|rd|th)$/;
 const TIME = new RegExp(
@@ -58,26 +58,41 @@ const TIME = new RegExp(
   ].join(''),
 );
 
-function inUtc(value: Date | number | string): Date {
-  return new UTCDateMini(value);
+function toIsoDigits(token: string): string {
+  const monthNumber = MONTH_PREFIXES.indexOf(token.slice(0, 3)) + 1;
+  return String(monthNumber || token).padStart(2, '0');
 }
 
-/** NaN if there is no such date or time. */
-function readAs(pattern: string, text: string): number {
-  return parse(text, pattern, 0, { in: inUtc, useAdditionalDayOfYearTokens: true }).getTime();
+/** Returns the date's UTC midnight, or NaN if it does not exist. See `DATE_FORMATS`. */
+function parseDateTokens(tokens: readonly string[], fieldOrder: string): number {
+  const isoDate = [...'ymdr']
+    .flatMap((field) => tokens[fieldOrder.indexOf(field)] ?? [])
+    .map(toIsoDigits)
+    .join('-');
+  return parseISO(`${isoDate}T00:00Z`).getTime();
 }
 
 /** For a field: "2012-08-06 05:17:57", with milliseconds if it has any. Reads back exactly. */
 export function formatInstant(utcMs: number): string {
-  return format(inUtc(utcMs), 'yyyy-MM-dd HH:mm:ss.SSS').replace('.000', '');
+  return new Date(utcMs)
+    .toISOString()
+    .replace('T', ' ')
+    .replace(/(\.000)?Z/, '');
 }
 
 export function formatUtcDate(utcMs: number): string {
-  return formatLocalDate(inUtc(utcMs));
+  // ECMAScript fixes the format of toUTCString: "Mon, 06 Aug 2012 05:17:57 GMT".
+  const [, day, month, year] = new Date(utcMs).toUTCString().split(' ');
+  return `${Number(day)} ${month} ${year}`;
 }
 
-export function formatUtcTime(utcMs: number, clock24: boolean, precision?: ClockPrecision): string {
-  return `${formatLocalTime(inUtc(utcMs), clock24, precision)} UTC`;
+export function formatUtcTime(
+  utcMs: number,
+  clock24: boolean,
+  precision: ClockPrecision = 'minutes',
+): string {
+  const hours = modulo(utcMs, MS_PER_DAY) / MS_PER_HOUR;
+  return `${formatClock(hours, { planet: 'earth', hourMode: 'stretched', clock24 }, precision)} UTC`;
 }
 
 /** For reading: "6 Aug 2012, 05:17 UTC". */
@@ -106,7 +121,7 @@ function readDay(parts: readonly string[], weekday: string | undefined): Parsed<
     return refuse(`Enter a year, month and day, then any time, such as ${EXAMPLE}.`);
   }
 
-  const readingsMs = formats.map(([, pattern]) => readAs(pattern, parts.join(' ')));
+  const readingsMs = formats.map(([, fieldOrder]) => parseDateTokens(parts, fieldOrder));
   const [dayMs, otherDayMs] = new Set(readingsMs.filter(Number.isFinite));
   if (dayMs === undefined) return refuse('There is no such day in the calendar.');
   if (otherDayMs !== undefined) {
@@ -114,7 +129,7 @@ function readDay(parts: readonly string[], weekday: string | undefined): Parsed<
       `This could be ${formatUtcDate(dayMs)} or ${formatUtcDate(otherDayMs)}. Name the month, or put the year first.`,
     );
   }
-  const realWeekday = format(inUtc(dayMs), 'EEEE');
+  const realWeekday = WEEKDAY_NAMES[new Date(dayMs).getUTCDay()]!;
   return realWeekday.toLowerCase().startsWith(weekday ?? '')
     ? accept(dayMs)
     : refuse(`${formatUtcDate(dayMs)} is a ${realWeekday}. Check the date and the weekday.`);
@@ -123,12 +138,14 @@ function readDay(parts: readonly string[], weekday: string | undefined): Parsed<
 /** Milliseconds from the typed day's midnight in UTC. */
 function readTime(time: readonly (string | undefined)[], zones: string[]): Parsed<number> {
   const [, hours = '0', minutes = '0', seconds = '0', fraction = '', period = '', ...offset] = time;
-  const clockMs = readAs(period ? 'h:m:sa' : 'H:m:s', `${hours}:${minutes}:${seconds}${period}`);
-  if (Number.isNaN(clockMs)) {
+  const isHourValid = period ? Number(hours) >= 1 && Number(hours) <= 12 : Number(hours) <= 23;
+  if (!isHourValid || Number(minutes) > 59 || Number(seconds) > 59) {
     return refuse(
       `There is no such time. ${period ? 'With AM or PM, hours run from 1 to 12' : 'A day runs from 00:00 to 23:59:59'}.`,
     );
   }
+  const hourOfDay = period ? (Number(hours) % 12) + (period === 'pm' ? 12 : 0) : Number(hours);
+  const clockMs = Date.UTC(1970, 0, 1, hourOfDay, Number(minutes), Number(seconds));
 
   const offsetsMs = zones.map((zone) => ZONE_HOURS.get(zone)! * MS_PER_HOUR);
   const [sign, offsetHours, offsetMinutes = '0'] = offset;
