@@ -2,8 +2,9 @@ import { planetName } from '@/astronomy';
 import { LAST_TYPED_YEAR } from '@/constants/limits';
 import type { ClockFace } from '@/models/hourMode';
 import type { Landing } from '@/models/mission';
-import { missionClock, solReading, type MissionClock } from '@/models/sols';
+import { missionClock, solReading, type MissionClock, type SolSpan } from '@/models/sols';
 import { formatClock, type ClockPrecision } from './clock';
+import { formatLocalDate, formatLocalTime } from './earthTime';
 import { formatUtc, LAST_TYPED_UTC_MS } from './instant';
 import { formatLongitude } from './longitude';
 import { formatCount } from './numbers';
@@ -44,6 +45,14 @@ export function formatSite({ planet, longitudeDeg }: Landing): string {
 /** "Since 6 Aug 2012, 05:17 UTC", or "Due …" while `hasLanded` is false. */
 export function formatEpoch({ epochUtc }: Landing, hasLanded: boolean, clock24: boolean): string {
   return `${hasLanded ? 'Since' : 'Due'} ${formatUtc(Date.parse(epochUtc), clock24)}`;
+}
+
+/** Formats `span` in the device's time zone. */
+export function formatLocalSolSpan({ firstUtcMs, lastUtcMs }: SolSpan, clock24: boolean): string {
+  const [start, end] = [firstUtcMs, lastUtcMs].map(
+    (utcMs) => `${formatLocalDate(utcMs)}, ${formatLocalTime(utcMs, clock24)}`,
+  );
+  return `Your time: ${start} to ${end}`;
 }
 
 /** Which clock a mission keeps. */

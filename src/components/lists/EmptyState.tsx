@@ -18,10 +18,10 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
   return (
     <View style={styles.empty}>
       <Sky style={styles.porthole}>{picture}</Sky>
-      <Text variant="titleLarge" style={styles.words}>
+      <Text variant="titleLarge" style={styles.title}>
         {title}
       </Text>
-      <MutedText style={styles.words}>{message}</MutedText>
+      <MutedText style={styles.message}>{message}</MutedText>
       <ActionButton {...action} style={styles.action} />
     </View>
   );
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.wideGap,
     borderRadius: RADIUS.pill,
   },
-  words: { textAlign: 'center' },
+  title: { maxWidth: 300, textAlign: 'center' },
+  message: { maxWidth: 300, textAlign: 'center' },
   action: { marginTop: SPACE.wideGap, paddingHorizontal: SPACE.section, maxWidth: '100%' },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
 import { LANDERS, type Lander } from '@/models/landers';
 import { MutedText } from '../controls/MutedText';
 import { Touchable } from '../controls/Touchable';
+
+/** Fits the longest lander name, so that large text reduces the column count. */
+const MIN_CHIP_WIDTH_PT = 96;
 
 interface Props {
   selectedId: string | null;
@@ -13,6 +16,7 @@ interface Props {
 
 export function LanderPicker({ selectedId, onSelect }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   return (
     <View role="radiogroup" aria-label="Lander" style={styles.grid}>
@@ -24,7 +28,7 @@ export function LanderPicker({ selectedId, onSelect }: Props): ReactElement {
           onPress={() => onSelect(lander)}
           style={[
             styles.chip,
-            { backgroundColor: colors.surfaceVariant },
+            { minWidth: MIN_CHIP_WIDTH_PT * fontScale, backgroundColor: colors.surfaceVariant },
             lander.id === selectedId && selectedStyle,
           ]}
         >
@@ -42,7 +46,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     minHeight: TOUCH_TARGET_PT,
     alignItems: 'center',
     justifyContent: 'center',

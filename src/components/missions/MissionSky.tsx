@@ -13,7 +13,7 @@ import { LitGlobe } from '../clock/LitGlobe';
 
 const MIN_GLOBE_SIZE_PT = 120;
 /** The globe's diameter as a fraction of `SkySize.heightPt`. */
-const GLOBE_HEIGHT_RATIO = { phone: 0.29, wide: 0.7 };
+const GLOBE_HEIGHT_RATIO = { phone: 0.28, wide: 0.7 };
 
 function SiteCaption({ mission, clock }: { mission: Mission; clock: ChosenClock }): ReactElement {
   const { trueHours } = useSolarReading(clock);

@@ -1,7 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import { useTickUtcMs } from '@/contexts/ticker';
-import { parseSol } from '@/format/mission';
+import { formatLocalSolSpan, parseSol } from '@/format/mission';
 import { accept } from '@/format/parsed';
+import { useTimeFormat } from '@/hooks/useMissions';
 import { solReading, solSpan, type MissionClock } from '@/models/sols';
 import { StepButton } from '../controls/StepButton';
 import { TextField } from '../forms/TextField';
@@ -16,10 +19,12 @@ const LookupForm = memo(function LookupForm({
   clock,
   currentSol,
 }: Props & { currentSol: number }): ReactElement {
+  const { clock24 } = useTimeFormat();
   // While `typedText` is null, the field follows `currentSol`.
   const [typedText, setTypedText] = useState<string | null>(null);
   const parsed = typedText?.trim() ? parseSol(typedText, clock) : accept(currentSol);
   const sol = parsed.ok ? parsed.value : currentSol;
+  const span = solSpan(clock, sol);
 
   function stepSol(offset: number): void {
     const nextText = String(sol + offset);
@@ -28,8 +33,8 @@ const LookupForm = memo(function LookupForm({
 
   // The result is above the input, where the keyboard cannot cover it.
   return (
-    <>
-      <SolSpanCard sol={sol} span={solSpan(clock, sol)} />
+    <View style={styles.container}>
+      <SolSpanCard sol={sol} span={span} />
       <TextField
         testID="sol-lookup"
         label="Look up a sol"
@@ -39,11 +44,12 @@ const LookupForm = memo(function LookupForm({
         value={typedText ?? String(currentSol)}
         placeholder={String(currentSol)}
         onChangeText={setTypedText}
+        hint={formatLocalSolSpan(span, clock24)}
         error={parsed.ok ? undefined : parsed.message}
         before={<StepButton icon="minus" label="Previous sol" onStep={() => stepSol(-1)} />}
         after={<StepButton icon="plus" label="Next sol" onStep={() => stepSol(1)} />}
       />
-    </>
+    </View>
   );
 });
 
@@ -52,3 +58,7 @@ export function SolLookup({ clock }: Props): ReactElement {
   const { sol } = solReading(clock, useTickUtcMs());
   return <LookupForm clock={clock} currentSol={sol} />;
 }
+
+const styles = StyleSheet.create({
+  container: { gap: SPACE.gap, marginVertical: SPACE.tight },
+});
