@@ -16,7 +16,7 @@ interface City {
 const CELL_DEG = 1;
 const BRIGHT_END_INDEX = 110;
 const MEDIUM_END_INDEX = 850;
-const FAINT_END_INDEX = 2300;
+const FAINT_END_INDEX = 2000;
 
 /** The largest city of each grid cell, in descending order of the cell's population. */
 function rankLights(): GeoPoint[] {

@@ -63,11 +63,11 @@ const vegetation = createNoise({ seed: 63, frequency: 8, octaveCount: 4, gain: 0
 export const EARTH_LAND_COVER_TINTS: TintSources = {
   forest: {
     field: (point) => sampleRegions(FORESTS, warpLand(point), 7) * (1 + 0.35 * vegetation(point)),
-    large: { levels: [0.15, 0.42, 0.7], pointCount: 520 },
+    large: { levels: [0.15, 0.42, 0.7], pointCount: 420 },
   },
   desert: {
     field: (point) => sampleRegions(DESERTS, warpLand(point), 6) * (1 - 0.25 * vegetation(point)),
-    large: { levels: [0.08, 0.26, 0.46, 0.7, 0.98], pointCount: 800 },
+    large: { levels: [0.08, 0.26, 0.46, 0.7, 0.98], pointCount: 660 },
     small: { levels: [0.45], pointCount: 40 },
   },
   mountains: {
@@ -107,7 +107,7 @@ export const EARTH_CLOUD_TINTS: TintSources = {
       const dryness = 0.6 * sampleRegions(DESERTS, point, 8);
       return weather(applyVortices(point, CYCLONES)) + tropicalBand + stormTracks - dryness;
     },
-    large: { levels: [0.26, 0.38, 0.5, 0.64, 0.8], pointCount: 3100 },
+    large: { levels: [0.26, 0.38, 0.5, 0.64, 0.8], pointCount: 2550 },
     small: { levels: [0.3, 0.55], pointCount: 190 },
   },
 };

@@ -125,7 +125,7 @@ function mapToSphere(field: Field): Field {
 export const JUPITER_TINTS: TintSources = {
   belts: {
     field: mapToSphere(sampleDarkness),
-    large: { levels: [0.12, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 3900 },
+    large: { levels: [0.12, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 3750 },
     small: { levels: [0.25, 0.5, 0.8], pointCount: 170 },
   },
   festoons: {
@@ -139,7 +139,7 @@ export const JUPITER_TINTS: TintSources = {
         -4 * sampleDarkness(point) * smoothStep(45, 30, Math.abs(point[1])),
       ),
     ),
-    large: { levels: [0.25, 0.6], pointCount: 480 },
+    large: { levels: [0.25, 0.6], pointCount: 380 },
   },
   redSpot: {
     field: mapToSphere((point) => {

@@ -67,7 +67,7 @@ export const MARS_TINTS: TintSources = {
   dust: {
     field: (point) =>
       sampleRegions(DUSTY_REGIONS, warpCoarsely(point), 8) + 0.26 * dustNoise(point),
-    large: { levels: [0.1, 0.3, 0.5, 0.7, 0.9], pointCount: 850 },
+    large: { levels: [0.1, 0.3, 0.5, 0.7, 0.9], pointCount: 720 },
     small: { levels: [0.4, 0.8], pointCount: 44 },
   },
   dark: {
@@ -79,7 +79,7 @@ export const MARS_TINTS: TintSources = {
       const basinMask = 1 - sampleRegions([HELLAS, ARGYRE], warped, 4);
       return basinMask * (darkness + (0.07 + 0.22 * darkness) * mottling(point));
     },
-    large: { levels: [0.09, 0.21, 0.33, 0.46, 0.59, 0.72, 0.85, 0.98], pointCount: 3600 },
+    large: { levels: [0.09, 0.21, 0.33, 0.46, 0.59, 0.72, 0.85, 0.98], pointCount: 3450 },
     small: { levels: [0.25, 0.5, 0.75], pointCount: 210 },
   },
   canyons: {

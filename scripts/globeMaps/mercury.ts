@@ -74,12 +74,12 @@ export const MERCURY_TINTS: TintSources = {
       0.4 * evaluateGaussian(getCalorisRimDistanceDeg(point) - 3, 5) +
       sampleRegions(DARK_EJECTA, point, 4) -
       0.6 * samplePlains(point),
-    large: { levels: [0.15, 0.35, 0.55, 0.75, 0.95], pointCount: 1200 },
+    large: { levels: [0.15, 0.35, 0.55, 0.75, 0.95], pointCount: 980 },
     small: { levels: [0.3, 0.55, 0.8], pointCount: 90 },
   },
   plains: {
     field: (point) => samplePlains(point) * (1 - 0.3 * terrain(point)),
-    large: { levels: [0.2, 0.45, 0.72, 1], pointCount: 300 },
+    large: { levels: [0.2, 0.45, 0.72, 1], pointCount: 220 },
     small: { levels: [0.5, 0.85], pointCount: 24 },
   },
   rays: {

@@ -58,7 +58,7 @@ export const VENUS_RADAR_TINTS: TintSources = {
   plains: {
     field: (point) =>
       0.3 + 0.5 * lavaFlows(point) + sampleRegions(LOWLANDS, point, 10) - sampleHighlands(point),
-    large: { levels: [0.15, 0.35, 0.55, 0.78], pointCount: 1000 },
+    large: { levels: [0.15, 0.35, 0.55, 0.78], pointCount: 830 },
     small: { levels: [0.4], pointCount: 50 },
   },
   highlands: {
@@ -69,7 +69,7 @@ export const VENUS_RADAR_TINTS: TintSources = {
       );
       return height * (1 + 0.45 * roughness(point));
     },
-    large: { levels: [0.14, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 1900 },
+    large: { levels: [0.14, 0.3, 0.48, 0.66, 0.84, 1.02], pointCount: 1600 },
     small: { levels: [0.36, 0.7], pointCount: 90 },
   },
 };
@@ -89,7 +89,7 @@ function sampleCloudDarkness(point: GeoPoint): number {
 export const VENUS_CLOUD_TINTS: TintSources = {
   dark: {
     field: sampleCloudDarkness,
-    large: { levels: [0.24, 0.35, 0.46, 0.57, 0.68, 0.8, 0.92], pointCount: 1000 },
+    large: { levels: [0.24, 0.35, 0.46, 0.57, 0.68, 0.8, 0.92], pointCount: 830 },
     small: { levels: [0.35, 0.58, 0.8], pointCount: 90 },
   },
   bright: {

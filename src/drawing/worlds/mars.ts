@@ -2,9 +2,12 @@ import type { Shape } from '../shapes';
 import type { Camera } from '../sphere/camera';
 import { drawContours } from '../sphere/contours';
 import { drawDisc } from '../sphere/disc';
+import { drawLimbDarkening } from '../sphere/lighting';
 import { drawRelief, scatterCraters, type Crescent, type RoundFeature } from '../sphere/relief';
 import maps from './data/mars.json';
 import type { World, WorldOptions } from './world';
+
+const SHADOW_COLOR = '#3A0E06';
 
 const NAMED_CRATERS: readonly RoundFeature[] = [
   [-43.3, -49.8, 7.5], // Argyre
@@ -100,14 +103,17 @@ export function createMars({ detail }: WorldOptions): World {
     defaultLongitudeEastDeg: 55,
     viewLatitudeDeg: 11,
     flattening: 0.0059,
-    shadowColor: '#3A0E06',
-    limbDarkening: 0.34,
+    shadowColor: SHADOW_COLOR,
+    // Most of the limb darkening goes under the ice, which keeps the caps white.
+    limbDarkening: 0.06,
     atmosphere: { color: '#F5BE9C', opacity: 0.42 },
     drawSurface: (camera) => [
       drawDisc('#D37843'),
       ...drawContours(camera, map.dust, { color: '#EC9C58', coreColor: '#FFD8A4', opacity: 0.76 }),
       ...drawContours(camera, map.dark, { color: '#84462E', coreColor: '#141E2A', opacity: 0.82 }),
-      ...(detail === 'large' ? drawLandforms(camera) : []),
+      ...(detail === 'large'
+        ? [...drawLandforms(camera), drawLimbDarkening(SHADOW_COLOR, 0.4)]
+        : []),
       ...drawContours(camera, map.ice, { color: '#FFF1E6', coreColor: '#FFFFFF', opacity: 0.96 }),
     ],
   };

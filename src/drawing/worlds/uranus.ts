@@ -16,7 +16,7 @@ const HAZE: BandProfile = [
   [90, '#EDFBF5'],
 ];
 
-/** Radii are true; the widths are exaggerated, as the real ones are under 100 km. */
+/** The radii are true; the widths are exaggerated, as the real ones are under 100 km. */
 const RINGS: Record<Detail, readonly Ring[]> = {
   large: [
     { innerRadii: 1.645, outerRadii: 1.657, colors: ['#B5D8E6'], opacity: 0.3 },
