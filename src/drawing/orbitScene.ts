@@ -18,6 +18,8 @@ import {
 import { computeSweepRad } from './orbitPaths';
 
 const EARTH_MARKER_SCALE = 0.8;
+/** Uranus's rings are upright; Saturn's are wider but inclined, and stay within this too. */
+const MAX_VERTICAL_RING_SCALE = 1.25;
 const LABEL_GAP_PT = 4;
 const FRAME_MARGIN_PT = 8;
 /** Upper bounds for Nunito Bold, in em. */
@@ -36,8 +38,8 @@ export interface DiagramMetrics {
 }
 
 export interface OrbitKeyframe extends OrbitGeometry {
-  /** The marker's width divided by its height. */
-  markerAspectRatio: number;
+  /** The ring diameter relative to the marker diameter; 1 without rings. */
+  ringScale: number;
   nameLength: number;
 }
 
@@ -54,7 +56,7 @@ export function computeDiagramMetrics(widthPt: number, heightPt: number): Diagra
   const sidePt = Math.min(widthPt, heightPt);
   const markerDiameterPt = Math.round(8 + sidePt * 0.058);
   const radiusPt = Math.min(
-    heightPt / 2 - markerDiameterPt * 0.6,
+    heightPt / 2 - markerDiameterPt * 0.65,
     widthPt / 2 - markerDiameterPt * 1.1,
   );
   const fontSizePt = sidePt < 420 ? 13 : 15;
@@ -77,7 +79,7 @@ export function computeKeyframe(
 ): OrbitKeyframe {
   return {
     ...computeOrbitGeometry(planet, utcMs, radiusPt, isGiant(planet) ? giantScale : 'true'),
-    markerAspectRatio: rowSpread(planet),
+    ringScale: rowSpread(planet),
     nameLength: planet.length,
   };
 }
@@ -106,9 +108,14 @@ function interpolateOrbit(
   });
 }
 
-function createMarkerBox(centre: Point, radiusPt: number, aspectRatio: number): Box {
+function createMarkerBox(centre: Point, radiusPt: number, ringScale: number): Box {
   'worklet';
-  return { x: centre.x, y: centre.y, halfWidth: radiusPt * aspectRatio, halfHeight: radiusPt };
+  return {
+    x: centre.x,
+    y: centre.y,
+    halfWidth: radiusPt * ringScale,
+    halfHeight: radiusPt * Math.min(ringScale, MAX_VERTICAL_RING_SCALE),
+  };
 }
 
 function placeNameLabel(
@@ -159,7 +166,7 @@ function placeLabels(
   const sunRadiusPt = metrics.sunGlowRadiusPt * SUN_DISC_FRACTION * scene.sunScale;
   const sun = createMarkerBox({ x: 0, y: 0 }, sunRadiusPt, 1);
   const earthMarker = createMarkerBox(earth.position, markerRadiusPt * scene.earthMarkerScale, 1);
-  const planetMarker = createMarkerBox(planet.position, markerRadiusPt, nearest.markerAspectRatio);
+  const planetMarker = createMarkerBox(planet.position, markerRadiusPt, nearest.ringScale);
   const obstacles: Obstacles = {
     frame: {
       x: 0,

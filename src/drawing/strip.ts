@@ -1,6 +1,8 @@
 // Layout of the planet strip. `position` is the selected planet's index, fractional during a drag.
 import { PLANET_IDS, type PlanetId } from '@/astronomy';
+import { SKY } from '@/constants/colors';
 import { rowSpread } from './globe';
+import type { Drawing } from './shapes';
 
 // A cell is the width allotted to an unselected planet without rings.
 const PLANET_DIAMETER_CELLS = 0.68;
@@ -19,6 +21,34 @@ const MAX_CAPTION_FONT_SIZE_PT = 13;
 
 export const STRIP_CAPTION_HEIGHT_PT = 18;
 export const STRIP_PADDING_PT = 6;
+
+/** The fraction of the scrim's height that lies behind the strip. */
+export const SCRIM_FADE_START = 0.55;
+
+/** Dims the stars behind the captions, where they would look like punctuation. */
+export const STRIP_SCRIM: Drawing = {
+  viewBox: [0, 0, 100, 100],
+  shapes: [
+    {
+      kind: 'rect',
+      x: 0,
+      y: 0,
+      width: 100,
+      height: 100,
+      fill: {
+        kind: 'linearGradient',
+        x1: 0,
+        y1: 0,
+        x2: 0,
+        y2: 100,
+        stops: [
+          [SCRIM_FADE_START, SKY.top, 0.8],
+          [1, SKY.top, 0],
+        ],
+      },
+    },
+  ],
+};
 
 export interface StripLayout {
   heightPt: number;

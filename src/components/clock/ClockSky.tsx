@@ -4,17 +4,21 @@ import { Text } from 'react-native-paper';
 import { isGiant } from '@/astronomy';
 import { SKY } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
+import { useTravelPanelState } from '@/contexts/timeTravel';
 import { computeStripLayout } from '@/drawing/strip';
 import type { ChosenClock } from '@/hooks/useClock';
 import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon, type IconName } from '../controls/Icon';
+import { FrozenWhenHidden } from '../layouts/FrozenWhenHidden';
 import { PlanetStrip } from '../sky/PlanetStrip';
 import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { Dial, DIAL_MARGIN_PT } from './Dial';
 import { StripTime } from './StripTime';
 
 const MIN_DIAL_PT = 180;
+const MIN_COMPACT_DIAL_PT = 110;
+const TIME_AND_PANEL_HEIGHT_PT = 272;
 const SIDE_LABELS_PT = 100;
 const PHONE_DIAL_SHARE = 0.345;
 
@@ -37,16 +41,26 @@ function Key({
   );
 }
 
+function useDialSizePt(): number {
+  const { isWide, widthPt, heightPt } = useSkySize();
+  const [isPanelOpen] = useTravelPanelState();
+  const availablePt = heightPt - computeStripLayout(widthPt).heightPt - 2 * DIAL_MARGIN_PT;
+  const preferredPt = isWide ? availablePt - 2 * SPACE.gutter : heightPt * PHONE_DIAL_SHARE;
+  const sizePt = Math.max(MIN_DIAL_PT, Math.min(preferredPt, widthPt - SIDE_LABELS_PT));
+  if (isWide || !isPanelOpen) return Math.round(sizePt);
+
+  // On a short phone the dial shrinks, so that the time stays visible above the panel.
+  const maxSizePt = availablePt - TIME_AND_PANEL_HEIGHT_PT;
+  return Math.round(Math.max(MIN_COMPACT_DIAL_PT, Math.min(sizePt, maxSizePt)));
+}
+
 export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
   const [planet, selectPlanet] = useSelectedPlanet();
-  const { isWide, widthPt, heightPt } = useSkySize();
-  const availablePt = isWide
-    ? heightPt - computeStripLayout(widthPt).heightPt - 2 * (DIAL_MARGIN_PT + SPACE.gutter)
-    : heightPt * PHONE_DIAL_SHARE;
-  const dialPt = Math.round(Math.max(MIN_DIAL_PT, Math.min(availablePt, widthPt - SIDE_LABELS_PT)));
+  const { widthPt } = useSkySize();
+  const dialPt = useDialSizePt();
 
   return (
-    <>
+    <FrozenWhenHidden>
       <PlanetStrip
         selected={planet}
         onSelect={selectPlanet}
@@ -67,7 +81,7 @@ export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
           )}
         </View>
       </PlanetSwipeArea>
-    </>
+    </FrozenWhenHidden>
   );
 }
 

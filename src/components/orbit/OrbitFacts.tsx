@@ -19,16 +19,18 @@ const FactRow = memo(function FactRow({ label, value }: OrbitFact): ReactElement
 
 export function OrbitFacts({ planet }: { planet: PlanetId }): ReactElement {
   return (
-    <OutlinedGroup legend={`${planetName(planet)} in its orbit`} style={styles.group}>
-      {listOrbitFacts(planet, useTickUtcMs()).map((fact) => (
-        <FactRow key={fact.label} {...fact} />
-      ))}
+    <OutlinedGroup legend={`${planetName(planet)} in its orbit`}>
+      <View style={styles.rows}>
+        {listOrbitFacts(planet, useTickUtcMs()).map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </View>
     </OutlinedGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
+  rows: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   label: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
+import { FrozenWhenHidden } from '../layouts/FrozenWhenHidden';
 import { PlanetStrip } from '../sky/PlanetStrip';
 import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { OrbitDiagram } from './OrbitDiagram';
@@ -63,7 +64,7 @@ export function OrbitSky(): ReactElement {
   const metrics = useDiagramMetrics();
 
   return (
-    <>
+    <FrozenWhenHidden>
       <PlanetStrip
         selected={planet}
         onSelect={selectPlanet}
@@ -91,7 +92,7 @@ export function OrbitSky(): ReactElement {
           </Text>
         )}
       </View>
-    </>
+    </FrozenWhenHidden>
   );
 }
 

@@ -6,14 +6,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DerivedValue } from 'react-native-reanimated';
 import { byPlanet, PLANET_IDS, type PlanetId } from '@/astronomy';
 import { modulo } from '@/astronomy/math';
-import { computeStripLayout } from '@/drawing/strip';
+import { computeStripLayout, SCRIM_FADE_START, STRIP_SCRIM } from '@/drawing/strip';
 import { useStripMotion } from '@/hooks/useStripMotion';
 import { bindKeys } from '../controls/keys';
+import { Picture } from './Picture';
 import { StripCell, type StripCellProps } from './StripCell';
 
 interface Props extends Pick<StripCellProps, 'Caption'> {
@@ -52,6 +53,9 @@ export function PlanetStrip({
 
   return (
     <>
+      <View style={[styles.scrim, { height: layout.heightPt / SCRIM_FADE_START }]}>
+        <Picture drawing={STRIP_SCRIM} preserveAspectRatio="none" />
+      </View>
       <GestureDetector gesture={dragGesture} touchAction="pan-y">
         <View
           role="radiogroup"
@@ -83,3 +87,7 @@ export function PlanetStrip({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});
