@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement } from 'react';
 import { App } from '@/app/App';
+import { createWidgetHost } from '@/phone/createWidgetHost';
 import { keepScreenAwake, playFinishHaptic } from '@/phone/hardware';
 import { createNotifeeNotifier, listenToNotifications, openSystemSetting } from '@/phone/notifee';
 import { SystemDatePicker } from '@/phone/SystemDatePicker';
@@ -10,22 +11,20 @@ import type { Clock } from '@/services/clock';
 import { createServices } from '@/services/services';
 
 const clock: Clock = () => Date.now();
+const widgetHost = createWidgetHost(clock);
 
 const services = createServices({
   clock,
   settingsStorage: AsyncStorage,
   openDatabase: openDatabaseAsync,
-  notifier: createNotifeeNotifier(clock),
+  notifier: createNotifeeNotifier(clock, widgetHost.liveActivity),
   openSystemSetting,
   playFinishHaptic,
   keepScreenAwake,
-  sharedStore: {
-    get: (key) => AsyncStorage.getItem(`othernoon.shared.${key}`),
-    set: (key, value) => AsyncStorage.setItem(`othernoon.shared.${key}`, value),
-    remove: (key) => AsyncStorage.removeItem(`othernoon.shared.${key}`),
-  },
+  sharedStore: widgetHost.sharedStore,
   DatePicker: SystemDatePicker,
 });
 
 listenToNotifications(services.sessionRunner);
+widgetHost.registerHandlers(services);
 registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,1 @@
+export { createWidgetHost } from './android/createWidgetHost';
