@@ -12,6 +12,8 @@ module.exports = {
       roots,
       moduleNameMapper,
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      // The default pattern omits .mjs, which d3-geo ships.
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       setupFiles: ['<rootDir>/test/seed.ts'],
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|expo)/)`],
     },
