@@ -41,7 +41,10 @@ export function FaceCard({ planet, label, choice, isChosen, onPress }: Props): R
       style={{ flexGrow: 1, flexBasis: MIN_WIDTH_PT * fontScale }}
     >
       <Sky style={styles.sky}>
-        <View style={[styles.globe, { height: GLOBE_SIZE_PT * rowSpread(planet) }]}>
+        <View
+          testID="face-globe"
+          style={[styles.globe, { height: GLOBE_SIZE_PT * rowSpread(planet) }]}
+        >
           {drawing && <Picture drawing={drawing} />}
         </View>
         <View style={styles.radio}>
