@@ -65,11 +65,10 @@ export function createCollection<Item extends { id: string } & Record<keyof Item
     if (state.getState().status !== 'ready') await read();
   }
 
-  function fail(error: unknown): void {
-    state.setState({
-      status: 'failed',
-      failure: messageOf(error, 'Your saved data could not be opened.'),
-    });
+  function setFailure(error: unknown): void {
+    const failure = messageOf(error, 'Your saved data could not be opened.');
+    // A subscriber may call `load`, so notifying it of an unchanged failure would loop forever.
+    if (failure !== state.getState().failure) state.setState({ status: 'failed', failure });
   }
 
   async function save(given: Item): Promise<void> {
@@ -102,8 +101,8 @@ export function createCollection<Item extends { id: string } & Record<keyof Item
 
   return {
     state,
-    load: () => enqueue(readOnce).catch(fail),
-    reload: () => enqueue(read).catch(fail),
+    load: () => enqueue(readOnce).catch(setFailure),
+    reload: () => enqueue(read).catch(setFailure),
     save: (item) => enqueue(() => save(item)),
     remove: (id) => enqueue(() => remove(id)),
   };

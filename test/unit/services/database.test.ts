@@ -114,6 +114,15 @@ describe('faults', () => {
     expect(missions.now()).toMatchObject({ status: 'ready', failure: null, items: [mission('a')] });
   });
 
+  test('a repeated failure notifies subscribers once', async () => {
+    const missions = createMissions(createDatabase(() => Promise.reject(new Error('locked'))));
+    const listener = jest.fn();
+    missions.state.subscribe(listener);
+    await missions.load();
+    await missions.load();
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('one from a newer version is neither read nor written', async () => {
     await sql.execAsync('PRAGMA user_version = 999');
     const missions = await launch();
