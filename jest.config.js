@@ -25,6 +25,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seed.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
     },
     {
