@@ -84,6 +84,23 @@ test('cancelling in the app ends the activity', async () => {
   expect(iosState.activities).toEqual([]);
 });
 
+test('replacing the session in the app replaces the activity', async () => {
+  await sessionRunner.start(createPlan());
+  const [firstActivity] = iosState.activities;
+  await sessionRunner.start(createPlan(), sessionRunner.state.getState().session.id);
+  expect(iosState.activities).toHaveLength(1);
+  expect(iosState.activities[0]).not.toBe(firstActivity);
+});
+
+test('the app keeps the activity that a button started after its own session', async () => {
+  await sessionRunner.start(createPlan());
+  iosState.canAppStartActivity = false;
+  iphone.device.advance(LENGTH_MS);
+  iphone.tapButton('Start');
+  await sessionRunner.sync();
+  expect(iosState.activities).toMatchObject([{ staleAtMs: START_MS + 2 * LENGTH_MS }]);
+});
+
 test('a relaunch reuses the existing activity', async () => {
   await sessionRunner.start(createPlan());
   await iphone.launchApp().sessionRunner.sync();

@@ -1,5 +1,5 @@
 import { widgetsDirectory, type LiveActivityFactory } from 'expo-widgets';
-import { remainingMs } from '@/models/session';
+import { remainingMs, type Session } from '@/models/session';
 import { parseSharedState } from '@/models/widget';
 import type { Clock } from '@/services/clock';
 import type { Countdown } from '@/services/notifier';
@@ -11,6 +11,8 @@ export function createActivityCountdown(
   sharedStore: SharedStore,
   clock: Clock,
 ): Countdown {
+  let shownSessionId: string | null = null;
+
   /** Whether a button has stored an active session that the app has not published yet. */
   async function hasUnadoptedSession(): Promise<boolean> {
     const { appSession, intentSession } = parseSharedState({
@@ -22,6 +24,15 @@ export function createActivityCountdown(
     return intentSession.id !== appSession.id && intentSession.revision >= appSession.revision;
   }
 
+  /** Whether the app, and not a button, started `session` in place of the one shown. */
+  async function isReplacementByApp(session: Session): Promise<boolean> {
+    if (shownSessionId === null || shownSessionId === session.id) return false;
+    const { intentSession } = parseSharedState({
+      intentSession: await sharedStore.get('intentSession'),
+    });
+    return intentSession?.id !== session.id;
+  }
+
   async function endActivities(): Promise<void> {
     const activities = factory.getInstances();
     // The app cannot start an activity from the background, so it must not end a concurrent tap's.
@@ -31,6 +42,10 @@ export function createActivityCountdown(
 
   return {
     async show(session) {
+      // A new activity restarts the 8-hour limit.
+      if (await isReplacementByApp(session)) await endActivities();
+      shownSessionId = session.id;
+
       const snapshot = await sharedStore.get('snapshot');
       const sharedProps = { snapshot, imageDirectoryUri: widgetsDirectory };
       const activityContent = getActivityContent(session, sharedProps, clock());
