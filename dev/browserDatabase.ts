@@ -3,7 +3,7 @@ import type { SqlConnection } from '@/services/database';
 import { Refusal } from '@/services/refusal';
 
 /** Long enough for the previous page to release its lock during a reload. */
-const LOCK_TIMEOUT_MS = 2000;
+const LOCK_TIMEOUT_MS = 1000;
 
 /**
  * expo-sqlite's web worker needs exclusive access to its files and does not recover from a

@@ -44,6 +44,7 @@ export function RecordList<Item extends { id: string }>({
     <View style={styles.page}>
       <FlatList
         key={columnCount}
+        testID="record-list"
         data={items}
         numColumns={columnCount}
         keyExtractor={(item) => item.id}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTravelTo, useTravelUtcMs } from '@/contexts/timeTravel';
-import { formatUtc } from '@/format/instant';
+import { formatZonedInstant } from '@/format/timeTravel';
 import { useTimeFormat } from '@/hooks/useMissions';
 import { Banner } from '../layouts/Banner';
 
@@ -13,7 +13,7 @@ export function TravelNotice(): ReactElement | null {
   return (
     <Banner
       icon="history"
-      message={`Not live: sols as of ${formatUtc(travelUtcMs, clock24)}`}
+      message={`Not live: sols as of ${formatZonedInstant(travelUtcMs, clock24)}`}
       action={{ label: 'Now', onPress: () => travelTo(null) }}
     />
   );
