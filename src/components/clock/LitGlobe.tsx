@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/contexts/settings';
 import { drawGlobe, drawNightSide, type GlobeView } from '@/drawing/globe';
 import { useSolarReading, type ChosenClock } from '@/hooks/useClock';
@@ -41,8 +41,15 @@ export function LitGlobe({ clock }: { clock: ChosenClock }): ReactElement {
 
   return (
     <>
-      <Picture drawing={globe} style={StyleSheet.absoluteFill} />
+      <View style={styles.globe}>
+        <Picture drawing={globe} />
+      </View>
       <NightSide clock={clock} view={view} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Phones cache each Svg. A hidden backface makes browsers cache the globe too, as its own layer.
+  globe: { position: 'absolute', inset: 0, backfaceVisibility: 'hidden' },
+});
