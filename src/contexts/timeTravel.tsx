@@ -44,11 +44,10 @@ function clampToSupportedRange(utcMs: number): number {
 export function useTravelTo(): (utcMs: number | null) => void {
   const store = useRequired(TimeTravelContext);
   return useCallback(
-    (utcMs) =>
-      store.setState({
-        utcMs: utcMs === null ? null : clampToSupportedRange(utcMs),
-        isPanelOpen: true,
-      }),
+    (utcMs) => {
+      if (utcMs === null) store.setState({ utcMs });
+      else store.setState({ utcMs: clampToSupportedRange(utcMs), isPanelOpen: true });
+    },
     [store],
   );
 }
