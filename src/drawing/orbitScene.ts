@@ -2,6 +2,7 @@
 // here interpolate between them on the UI thread. Lengths are in points, with the Sun at (0, 0).
 import { isGiant, type PlanetId } from '@/astronomy';
 import {
+  convertPolarToPoint,
   createOrbitEllipse,
   type EllipseParameters,
   type OrbitEllipse,
@@ -167,6 +168,8 @@ function placeLabels(
   const sun = createMarkerBox({ x: 0, y: 0 }, sunRadiusPt, 1);
   const earthMarker = createMarkerBox(earth.position, markerRadiusPt * scene.earthMarkerScale, 1);
   const planetMarker = createMarkerBox(planet.position, markerRadiusPt, nearest.ringScale);
+  const bisectorRad = interpolateAngle(earth.positionRad, planet.positionRad, 0.5);
+  const arcMidpoint = convertPolarToPoint(scene.angleRadiusPt, bisectorRad);
   const obstacles: Obstacles = {
     frame: {
       x: 0,
@@ -179,6 +182,9 @@ function placeLabels(
       [sun, earthMarker],
       [sun, planetMarker],
       [earthMarker, planetMarker],
+      // Two chords approximate the angle's arc.
+      [arcMidpoint, convertPolarToPoint(scene.angleRadiusPt, earth.positionRad)],
+      [arcMidpoint, convertPolarToPoint(scene.angleRadiusPt, planet.positionRad)],
     ],
     orbits: [earth, planet],
   };
@@ -187,7 +193,6 @@ function placeLabels(
   obstacles.boxes.push(planetLabel);
   const earthLabel = placeNameLabel(earthMarker, 'Earth'.length, fontSizePt, obstacles);
   obstacles.boxes.push(earthLabel);
-  const bisectorRad = interpolateAngle(earth.positionRad, planet.positionRad, 0.5);
   const angleLabel = placeAngleLabel(bisectorRad, scene.angleRadiusPt, fontSizePt, obstacles);
   return { planet: planetLabel, earth: earthLabel, angle: angleLabel };
 }
@@ -204,7 +209,7 @@ export function computeOrbitScene(
   const earth = interpolateOrbit(start.earth, end.earth, position % 1);
   const planet = interpolateOrbit(start.planet, end.planet, position % 1);
   // At true scale the Sun and Earth shrink, so that both fit on Earth's small orbit.
-  const sunScale = Math.min(1, 0.07 + (3.4 * earth.semiMajorAxis) / metrics.radiusPt);
+  const sunScale = Math.min(1, 0.11 + (3.4 * earth.semiMajorAxis) / metrics.radiusPt);
   const scene = {
     earth,
     planet,

@@ -10,7 +10,6 @@ import type { ChosenClock } from '@/hooks/useClock';
 import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon, type IconName } from '../controls/Icon';
-import { FrozenWhenHidden } from '../layouts/FrozenWhenHidden';
 import { PlanetStrip } from '../sky/PlanetStrip';
 import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { Dial, DIAL_MARGIN_PT } from './Dial';
@@ -55,12 +54,13 @@ function useDialSizePt(): number {
 }
 
 export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
-  const [planet, selectPlanet] = useSelectedPlanet();
+  const { planet } = clock;
+  const [, selectPlanet] = useSelectedPlanet();
   const { widthPt } = useSkySize();
   const dialPt = useDialSizePt();
 
   return (
-    <FrozenWhenHidden>
+    <>
       <PlanetStrip
         selected={planet}
         onSelect={selectPlanet}
@@ -81,7 +81,7 @@ export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
           )}
         </View>
       </PlanetSwipeArea>
-    </FrozenWhenHidden>
+    </>
   );
 }
 

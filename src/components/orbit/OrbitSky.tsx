@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isGiant, planetName, type PlanetId } from '@/astronomy';
 import { SKY } from '@/constants/colors';
@@ -10,8 +10,6 @@ import { computeStripLayout } from '@/drawing/strip';
 import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
 import { useSkySize } from '@/hooks/useSkySize';
 import { Icon } from '../controls/Icon';
-import { Touchable } from '../controls/Touchable';
-import { FrozenWhenHidden } from '../layouts/FrozenWhenHidden';
 import { PlanetStrip } from '../sky/PlanetStrip';
 import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { OrbitDiagram } from './OrbitDiagram';
@@ -42,11 +40,11 @@ interface ScaleToggleProps {
 
 function ScaleToggle({ scale, onChange }: ScaleToggleProps): ReactElement {
   return (
-    <Touchable
+    <Pressable
+      role="button"
       accessibilityHint="Switches between the true and the compressed scale"
-      rippleColor={`${SKY.accent}33`}
       onPress={() => onChange(scale === 'true' ? 'compressed' : 'true')}
-      style={styles.toggle}
+      style={({ pressed }) => [styles.toggle, pressed && styles.pressed]}
     >
       <View style={styles.chip}>
         <Icon name="swap-horizontal" color={SKY.accent} size={16} />
@@ -54,17 +52,17 @@ function ScaleToggle({ scale, onChange }: ScaleToggleProps): ReactElement {
           {SCALE_NAMES[scale]}
         </Text>
       </View>
-    </Touchable>
+    </Pressable>
   );
 }
 
-export function OrbitSky(): ReactElement {
-  const [planet, selectPlanet] = useSelectedPlanet();
+export function OrbitSky({ planet }: { planet: PlanetId }): ReactElement {
+  const [, selectPlanet] = useSelectedPlanet();
   const [giantScale, setGiantScale] = useState<OrbitScale>('compressed');
   const metrics = useDiagramMetrics();
 
   return (
-    <FrozenWhenHidden>
+    <>
       <PlanetStrip
         selected={planet}
         onSelect={selectPlanet}
@@ -92,7 +90,7 @@ export function OrbitSky(): ReactElement {
           </Text>
         )}
       </View>
-    </FrozenWhenHidden>
+    </>
   );
 }
 
@@ -106,6 +104,7 @@ const styles = StyleSheet.create({
   },
   scaleName: { color: SKY.label },
   toggle: { height: TOUCH_TARGET_PT, justifyContent: 'center', borderRadius: RADIUS.pill },
+  pressed: { opacity: 0.6 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
