@@ -16,7 +16,7 @@ export type ClockStackParams = {
 };
 
 export type OrbitStackParams = {
-  Orbit: undefined;
+  Orbit: PlanetParams;
 };
 
 export type TimerStackParams = {

@@ -7,6 +7,7 @@ import { Readings } from '@/components/clock/Readings';
 import { RoundButton } from '@/components/controls/RoundButton';
 import { HourModeControl } from '@/components/forms/HourModeControl';
 import { AccuracyBanner } from '@/components/layouts/AccuracyBanner';
+import { FrozenWhenHidden } from '@/components/layouts/FrozenWhenHidden';
 import { SkyPage } from '@/components/layouts/SkyPage';
 import { MissionsRow } from '@/components/missions/MissionsRow';
 import { ExplanationDialog } from '@/components/modals/ExplanationDialog';
@@ -31,32 +32,36 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
 
   return (
     <ViewTicker msUntilChange={msUntilChange}>
-      <SkyPage
-        title={planetName(clock.planet)}
-        actions={
-          <>
-            <TimeTravelButton />
-            <RoundButton
-              icon="information-outline"
-              label="About this clock"
-              tone="onDark"
-              onPress={() => setIsExplaining(true)}
-            />
-          </>
-        }
-        sky={<ClockSky clock={clock} />}
-        footer={<TimeTravelPanel cycle={createDayCycle(clock)} />}
-      >
-        <AccuracyBanner />
-        <MeanTime
-          clock={clock}
-          onPress={() => setHourMode(clock.hourMode === 'stretched' ? 'earthSecond' : 'stretched')}
-        />
-        <Readings clock={clock} />
-        <HourModeControl value={clock.hourMode} onChange={setHourMode} />
-        <LongitudeControl key={clock.planet} planet={clock.planet} />
-        <MissionsRow onPress={() => navigation.navigate('Missions')} />
-      </SkyPage>
+      <FrozenWhenHidden>
+        <SkyPage
+          title={planetName(clock.planet)}
+          actions={
+            <>
+              <TimeTravelButton />
+              <RoundButton
+                icon="information-outline"
+                label="About this clock"
+                tone="onDark"
+                onPress={() => setIsExplaining(true)}
+              />
+            </>
+          }
+          sky={<ClockSky clock={clock} />}
+          footer={<TimeTravelPanel cycle={createDayCycle(clock)} />}
+        >
+          <AccuracyBanner />
+          <MeanTime
+            clock={clock}
+            onPress={() =>
+              setHourMode(clock.hourMode === 'stretched' ? 'earthSecond' : 'stretched')
+            }
+          />
+          <Readings clock={clock} />
+          <HourModeControl value={clock.hourMode} onChange={setHourMode} />
+          <LongitudeControl key={clock.planet} planet={clock.planet} />
+          <MissionsRow onPress={() => navigation.navigate('Missions')} />
+        </SkyPage>
+      </FrozenWhenHidden>
       {isExplaining && (
         <ExplanationDialog
           {...explainMeanTime(clock.planet)}
