@@ -37,9 +37,9 @@ export function solText(
   };
 }
 
-/** "Mars, 137.44° E". */
+/** "Mars, 137.44° E", with a no-break space inside the longitude. */
 export function formatSite({ planet, longitudeDeg }: Landing): string {
-  return `${planetName(planet)}, ${formatLongitude(longitudeDeg)}`;
+  return `${planetName(planet)}, ${formatLongitude(longitudeDeg).replace(' ', '\u00A0')}`;
 }
 
 /** "Since 6 Aug 2012, 05:17 UTC", or "Due …" while `hasLanded` is false. */

@@ -29,7 +29,7 @@ export function MissionsScreen({ navigation }: ScreenProps<'Missions'>): ReactEl
       <Page title="Missions">
         <RecordList
           heading="Lander clocks"
-          subtitle="Sols and times as each mission publishes them."
+          subtitle="Sols as each mission publishes them."
           noun="mission"
           records={missions}
           header={<TravelNotice />}

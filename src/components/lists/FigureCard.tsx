@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { Icon } from '../controls/Icon';
 import { MutedText } from '../controls/MutedText';
 import { Touchable } from '../controls/Touchable';
+
+/** Below this window width, divided by the font scale, the figure moves above the text. */
+const MIN_ROW_LAYOUT_WIDTH_PT = 250;
 
 /** The big number of a card, over its unit. */
 export function Figure({
@@ -54,14 +57,23 @@ export function FigureCard({
   testID,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const layout = width / fontScale < MIN_ROW_LAYOUT_WIDTH_PT ? columnLayout : rowLayout;
   return (
     <View style={[styles.card, { backgroundColor: colors.surfaceVariant }]}>
       {stripeColor ? <View style={[styles.stripe, { backgroundColor: stripeColor }]} /> : null}
-      <Touchable testID={testID} onPress={onPress} accessibilityHint={hint} style={styles.body}>
-        <View style={styles.lead}>{lead}</View>
-        <View style={[styles.words, { borderColor: colors.outlineVariant }]}>
-          <Text variant="titleMedium">{title}</Text>
-          {children}
+      <Touchable
+        testID={testID}
+        onPress={onPress}
+        accessibilityHint={hint}
+        style={[styles.body, !trailing && styles.bodyWithChevron]}
+      >
+        <View style={layout.content}>
+          <View style={layout.lead}>{lead}</View>
+          <View style={[layout.text, { borderColor: colors.outlineVariant }]}>
+            <Text variant="titleMedium">{title}</Text>
+            {children}
+          </View>
         </View>
         {!trailing && <Icon name="chevron-right" color={colors.onSurfaceVariant} />}
       </Touchable>
@@ -71,17 +83,27 @@ export function FigureCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', borderRadius: RADIUS.card, overflow: 'hidden' },
+  card: { width: '100%', flexDirection: 'row', borderRadius: RADIUS.card, overflow: 'hidden' },
   stripe: { width: 4 },
   body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: 10,
-    paddingRight: SPACE.gap,
   },
-  lead: { minWidth: 78, alignItems: 'center', paddingHorizontal: 10 },
+  bodyWithChevron: { paddingRight: SPACE.gap },
   unit: { textTransform: 'uppercase' },
-  words: { flex: 1, borderLeftWidth: 1, paddingLeft: SPACE.wideGap },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.gap },
+});
+
+const rowLayout = StyleSheet.create({
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  lead: { minWidth: 78, alignItems: 'center', paddingHorizontal: 10 },
+  text: { flex: 1, borderLeftWidth: 1, paddingLeft: SPACE.wideGap },
+});
+
+const columnLayout = StyleSheet.create({
+  content: { flex: 1, gap: SPACE.tight, paddingLeft: SPACE.wideGap },
+  lead: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
+  text: { borderTopWidth: 1, paddingTop: SPACE.tight },
 });

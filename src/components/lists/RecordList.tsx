@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
     paddingBottom: ADD_BUTTON_PT + 2 * SPACE.gutter,
   },
   header: { gap: SPACE.wideGap, paddingHorizontal: CELL_PADDING_PT, paddingBottom: 10 },
-  cell: { padding: CELL_PADDING_PT },
+  // A row container stretches its card, so that cards side by side have equal heights.
+  cell: { flexDirection: 'row', padding: CELL_PADDING_PT },
   add: {
     position: 'absolute',
     right: SPACE.gutter,

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
+import { RADIUS, TOUCH_TARGET_PT } from '@/constants/layout';
 import { LANDERS, type Lander } from '@/models/landers';
 import { MutedText } from '../controls/MutedText';
 import { Touchable } from '../controls/Touchable';
 
-/** Fits the longest lander name, so that large text reduces the column count. */
-const MIN_CHIP_WIDTH_PT = 96;
+/** The longest lander name and the border, as a multiple of the font size. */
+const MIN_CHIP_WIDTH_EM = 6.9;
+/** Below this window width, three columns need a smaller font. */
+const NARROW_WIDTH_PT = 360;
 
 interface Props {
   selectedId: string | null;
@@ -16,7 +18,9 @@ interface Props {
 
 export function LanderPicker({ selectedId, onSelect }: Props): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = width < NARROW_WIDTH_PT ? 12 : 13;
+  const minWidth = MIN_CHIP_WIDTH_EM * fontSize * fontScale;
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   return (
     <View role="radiogroup" aria-label="Lander" style={styles.grid}>
@@ -28,11 +32,13 @@ export function LanderPicker({ selectedId, onSelect }: Props): ReactElement {
           onPress={() => onSelect(lander)}
           style={[
             styles.chip,
-            { minWidth: MIN_CHIP_WIDTH_PT * fontScale, backgroundColor: colors.surfaceVariant },
+            { minWidth, backgroundColor: colors.surfaceVariant },
             lander.id === selectedId && selectedStyle,
           ]}
         >
-          <Text variant="labelMedium">{lander.name}</Text>
+          <Text variant="labelMedium" style={{ fontSize }}>
+            {lander.name}
+          </Text>
           <MutedText variant="bodySmall">
             {new Date(lander.touchdownUtc).getUTCFullYear()}
           </MutedText>
@@ -50,7 +56,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_PT,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.tight,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: RADIUS.button,
