@@ -34,7 +34,7 @@ export function FinishDialog({ session, onRestart, onDismiss }: Props): ReactEle
         <ProgressRing length={session} sizePt={ringSizePt}>
           <ProgressArc planetMinutes={session.planetMinutes} sweepDeg={360} />
         </ProgressRing>
-        <Text variant="bodyMedium" style={styles.result}>
+        <Text variant="bodyMedium" maxFontSizeMultiplier={1.5} style={styles.result}>
           {formatPulseResult(session)}
         </Text>
       </Sky>
