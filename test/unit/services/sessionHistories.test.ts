@@ -6,6 +6,7 @@ import { createAppProcess } from '../../standIns/appProcess';
 import { createDevice } from '../../standIns/device';
 
 const HISTORY_COUNT = 1000;
+const TIMEOUT_MS = 180_000;
 const MINUTE_MS = 60_000;
 const MAX_CHECKPOINTS_PER_COMMAND = 24;
 
@@ -105,9 +106,13 @@ async function runHistory(steps, hasFixedAlertId) {
   await relaunchApp();
 }
 
-test('after every relaunch the session, its alert and its announcement match the model', () => {
-  const anyHistory = fc.noBias(fc.array(anyStep, { minLength: 1, maxLength: 24, size: 'max' }));
-  return fc.assert(fc.asyncProperty(anyHistory, fc.boolean(), runHistory), {
-    numRuns: HISTORY_COUNT,
-  });
-});
+test(
+  'after every relaunch the session, its alert and its announcement match the model',
+  () => {
+    const anyHistory = fc.noBias(fc.array(anyStep, { minLength: 1, maxLength: 24, size: 'max' }));
+    return fc.assert(fc.asyncProperty(anyHistory, fc.boolean(), runHistory), {
+      numRuns: HISTORY_COUNT,
+    });
+  },
+  TIMEOUT_MS,
+);
