@@ -7,6 +7,7 @@ import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserH
 import { createBrowserNotifier } from './browserNotifier';
 import { emulateFontScale } from './emulateFontScale';
 import { seedSampleMissions } from './sampleMissions';
+import { seedSamplePresets } from './samplePresets';
 import { createBrowserSharedStore } from './browserSharedStore';
 import { PreviewLayout } from './preview/PreviewLayout';
 
@@ -24,6 +25,7 @@ const services = createServices({
 
 emulateFontScale();
 void seedSampleMissions(services.missions);
+void seedSamplePresets(services.presets);
 registerRootComponent(() => (
   <PreviewLayout services={services} sharedStore={sharedStore}>
     <App services={services} />
