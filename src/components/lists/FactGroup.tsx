@@ -21,16 +21,18 @@ const FactRow = memo(function FactRow({ label, value }: Fact): ReactElement {
 
 export function FactGroup({ legend, facts }: { legend: string; facts: Fact[] }): ReactElement {
   return (
-    <OutlinedGroup legend={legend} style={styles.group}>
-      {facts.map((fact) => (
-        <FactRow key={fact.label} {...fact} />
-      ))}
+    <OutlinedGroup legend={legend}>
+      <View style={styles.rows}>
+        {facts.map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </View>
     </OutlinedGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
+  rows: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap },
   label: { flex: 1 },
 });
