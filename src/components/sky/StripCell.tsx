@@ -84,7 +84,7 @@ export const StripCell = memo(function StripCell({
 const styles = StyleSheet.create({
   cell: { position: 'absolute', top: 2, bottom: 0, left: 0 },
   button: { flex: 1, alignItems: 'center', borderRadius: RADIUS.card },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: 0.8 },
   content: {
     flex: 1,
     alignItems: 'center',
