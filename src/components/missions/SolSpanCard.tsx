@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { BRAND } from '@/constants/colors';
-import { RADIUS, SPACE } from '@/constants/layout';
 import { formatUtcDate, formatUtcTime } from '@/format/instant';
 import { useTimeFormat } from '@/hooks/useMissions';
 import type { SolSpan } from '@/models/sols';
+import { SummaryCard } from '../layouts/SummaryCard';
 
 interface BoundaryProps {
   label: string;
@@ -34,7 +34,7 @@ function Boundary({ label, utcMs, textAlign, testID }: BoundaryProps): ReactElem
 
 export function SolSpanCard({ sol, span }: { sol: number; span: SolSpan }): ReactElement {
   return (
-    <View aria-live="polite" style={styles.card}>
+    <SummaryCard aria-live="polite">
       <Boundary
         testID="sol-start"
         label={`Sol ${sol} begins`}
@@ -42,20 +42,11 @@ export function SolSpanCard({ sol, span }: { sol: number; span: SolSpan }): Reac
         textAlign="left"
       />
       <Boundary testID="sol-end" label="Ends" utcMs={span.lastUtcMs} textAlign="right" />
-    </View>
+    </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACE.gap,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.wideGap,
-    borderRadius: RADIUS.panel,
-    backgroundColor: BRAND.fill,
-  },
   boundary: { flexGrow: 1 },
   label: { textTransform: 'uppercase' },
   date: { fontSize: 20 },
