@@ -13,9 +13,8 @@ export function useWidgetRecords(): WidgetRecords {
   const services = useServices();
   const configs = useCollection(services.widgetConfigs);
   const presets = useCollection(services.presets);
-  const retry = (): void => {
-    configs.retry();
-    presets.retry();
+  const retry = async (): Promise<void> => {
+    await Promise.all([configs.retry(), presets.retry()]);
   };
   const state = presets.status === 'ready' ? configs : { ...presets, items: [] };
   return { configs: { ...state, retry }, presets: presets.items };
