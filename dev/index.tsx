@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { App } from '@/app/App';
 import { createServices } from '@/services/services';
 import { openBrowserDatabase } from './browserDatabase';
@@ -23,6 +24,8 @@ const services = createServices({
   sharedStore,
 });
 
+// On by default on phones. Without it, inactive tabs stay rendered and focusable.
+enableScreens();
 emulateFontScale();
 void seedSampleMissions(services.missions);
 void seedSamplePresets(services.presets);
