@@ -8,6 +8,7 @@ import { RoundButton } from '../controls/RoundButton';
 import { Banner } from '../layouts/Banner';
 import { PageHeading, type PageHeadingProps } from '../layouts/PageHeading';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { LoadingIndicator } from './LoadingIndicator';
 import { StorageFailure } from './StorageFailure';
 
 const ADD_BUTTON_PT = 56;
@@ -63,6 +64,7 @@ export function RecordList<Item extends { id: string }>({
                 message={`${formatCount(unreadableCount, `saved ${noun}`)} could not be read. Nothing has been erased.`}
               />
             )}
+            {status === 'loading' && <LoadingIndicator />}
             {failure !== null && <StorageFailure message={failure} onRetry={retry} />}
             {status === 'ready' && items.length === 0 && (
               <EmptyState

@@ -7,6 +7,7 @@ import { Icon } from '../controls/Icon';
 import { Page } from '../layouts/Page';
 import { ScrollBody } from '../layouts/ScrollBody';
 import { EmptyState } from '../lists/EmptyState';
+import { LoadingIndicator } from '../lists/LoadingIndicator';
 import { StorageFailure } from '../lists/StorageFailure';
 
 interface Props {
@@ -27,6 +28,7 @@ export function MissionLoader({ missionId, children }: Props): ReactElement {
   return (
     <Page title="Mission">
       <ScrollBody>
+        {status === 'loading' && <LoadingIndicator />}
         {failure !== null && <StorageFailure message={failure} onRetry={retry} />}
         {status === 'ready' && (
           <EmptyState

@@ -44,7 +44,7 @@ export function SolPreview({ landing }: { landing: Landing | null }): ReactEleme
         </LiveTicker>
       ) : (
         <MutedText maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.placeholder}>
-          Enter an epoch and a longitude to see the sol.
+          An epoch and a longitude give the sol.
         </MutedText>
       )}
     </View>
