@@ -9,6 +9,8 @@ interface SummaryColumnProps {
   value: string;
   detail: string;
   textAlign: 'left' | 'center' | 'right';
+  /** Uses a smaller font, so that two long values fit side by side at 320 points. */
+  isCompact?: boolean;
   valueTestID?: string;
   detailTestID?: string;
 }
@@ -18,6 +20,7 @@ export function SummaryColumn({
   value,
   detail,
   textAlign,
+  isCompact = false,
   valueTestID,
   detailTestID,
 }: SummaryColumnProps): ReactElement {
@@ -27,7 +30,11 @@ export function SummaryColumn({
       <Text variant="labelSmall" style={[textStyle, styles.label]}>
         {label}
       </Text>
-      <Text testID={valueTestID} variant="headlineSmall" style={[textStyle, styles.value]}>
+      <Text
+        testID={valueTestID}
+        variant="headlineSmall"
+        style={[textStyle, isCompact ? styles.compactValue : styles.value]}
+      >
         {value}
       </Text>
       <Text testID={detailTestID} variant="bodySmall" style={textStyle}>
@@ -55,4 +62,5 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, maxWidth: '100%' },
   label: { textTransform: 'uppercase' },
   value: { fontSize: 24, lineHeight: 32 },
+  compactValue: { fontSize: 19, lineHeight: 28 },
 });

@@ -13,12 +13,14 @@ export function SolSpanCard({ sol, span }: { sol: number; span: SolSpan }): Reac
         value={formatUtcDate(span.firstUtcMs)}
         detail={formatUtcTime(span.firstUtcMs, clock24, 'seconds')}
         textAlign="left"
+        isCompact
       />
       <SummaryColumn
         label="Ends"
         value={formatUtcDate(span.lastUtcMs)}
         detail={formatUtcTime(span.lastUtcMs, clock24, 'seconds')}
         textAlign="right"
+        isCompact
       />
     </SummaryCard>
   );
