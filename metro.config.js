@@ -11,4 +11,9 @@ config.resolver.blockList = [
   /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,
 ].flat();
 
+// Evaluates each module on first use, so that start-up skips the screens it does not show.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

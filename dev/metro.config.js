@@ -9,6 +9,7 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.blockList = phoneConfig.resolver.blockList;
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 // SQLite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 

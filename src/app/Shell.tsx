@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { NoticeBar } from '@/components/navigation/NoticeBar';
 import { SessionHost } from '@/components/timer/SessionHost';
 import { useIsDialogOpen } from '@/contexts/dialogs';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
 import { LINKING } from './routes';
 import { Tabs } from './Tabs';
@@ -28,6 +29,19 @@ function WidgetSync(): null {
   return null;
 }
 
+/** Mounted after the first frame, because these open the database and load their own modules. */
+function DeferredHosts(): ReactElement | null {
+  const hasPainted = useHasPainted();
+  if (!hasPainted) return null;
+  return (
+    <>
+      <SessionHost />
+      <WidgetSync />
+      <NoticeBar />
+    </>
+  );
+}
+
 export function Shell(): ReactElement {
   const paper = useTheme();
   const theme = useMemo(() => navigationTheme(paper), [paper]);
@@ -36,9 +50,7 @@ export function Shell(): ReactElement {
       <BehindDialogs>
         <Tabs />
       </BehindDialogs>
-      <SessionHost />
-      <WidgetSync />
-      <NoticeBar />
+      <DeferredHosts />
     </NavigationContainer>
   );
 }

@@ -3,9 +3,9 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider, type ProviderProps } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Icon, type IconName } from '@/components/controls/Icon';
 import { useSettings } from '@/contexts/settings';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { paperTheme } from './theme';
 
 const PAPER_SETTINGS: ProviderProps['settings'] = {
@@ -16,7 +16,7 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
   const choice = useSettings((settings) => settings.theme);
   const systemScheme = useColorScheme();
   const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(() => paperTheme(isDark, isMotionReduced), [isDark, isMotionReduced]);
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);

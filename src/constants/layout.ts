@@ -9,3 +9,5 @@ export const PAGE_MAX_WIDTH_PT = 1120;
 export const COLUMN_MAX_WIDTH_PT = 600;
 export const APP_BAR_HEIGHT_PT = 56;
 export const TAB_BAR_HEIGHT_PT = 64;
+/** The space above and below the dial for its 12 and 0 labels. */
+export const DIAL_MARGIN_PT = 12;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { planetName } from '@/astronomy';
 import { ClockSky } from '@/components/clock/ClockSky';
 import { LongitudeControl } from '@/components/clock/LongitudeControl';
@@ -17,6 +18,8 @@ import { ViewTicker } from '@/contexts/screenTickers';
 import { useChangeSettings } from '@/contexts/settings';
 import { explainMeanTime } from '@/format/explanations';
 import { useChosenClock, useMsUntilFaceSecond } from '@/hooks/useClock';
+import { useClockSkyLayout } from '@/hooks/useClockSkyLayout';
+import { useHasPainted } from '@/hooks/useHasPainted';
 import { usePlanetParam } from '@/hooks/usePlanetParam';
 import type { HourMode } from '@/models/hourMode';
 import { createDayCycle } from '@/models/timeCycle';
@@ -26,6 +29,8 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
   usePlanetParam();
   const clock = useChosenClock();
   const msUntilChange = useMsUntilFaceSecond(clock);
+  const hasPainted = useHasPainted();
+  const skyHeightPt = useClockSkyLayout().heightPt;
   const changeSettings = useChangeSettings();
   const [isExplaining, setIsExplaining] = useState(false);
   const setHourMode = (hourMode: HourMode): void => changeSettings({ hourMode });
@@ -46,8 +51,8 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
               />
             </>
           }
-          sky={<ClockSky clock={clock} />}
-          footer={<TimeTravelPanel cycle={createDayCycle(clock)} />}
+          sky={hasPainted ? <ClockSky clock={clock} /> : <View style={{ height: skyHeightPt }} />}
+          footer={hasPainted && <TimeTravelPanel cycle={createDayCycle(clock)} />}
         >
           <AccuracyBanner />
           <MeanTime
@@ -56,10 +61,14 @@ export function ClockScreen({ navigation }: ScreenProps<'Clock'>): ReactElement 
               setHourMode(clock.hourMode === 'stretched' ? 'earthSecond' : 'stretched')
             }
           />
-          <Readings clock={clock} />
-          <HourModeControl value={clock.hourMode} onChange={setHourMode} />
-          <LongitudeControl key={clock.planet} planet={clock.planet} />
-          <MissionsRow onPress={() => navigation.navigate('Missions')} />
+          {hasPainted && (
+            <>
+              <Readings clock={clock} />
+              <HourModeControl value={clock.hourMode} onChange={setHourMode} />
+              <LongitudeControl key={clock.planet} planet={clock.planet} />
+              <MissionsRow onPress={() => navigation.navigate('Missions')} />
+            </>
+          )}
         </SkyPage>
       </FrozenWhenHidden>
       {isExplaining && (

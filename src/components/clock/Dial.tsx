@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { planetName } from '@/astronomy';
 import { SKY } from '@/constants/colors';
+import { DIAL_MARGIN_PT } from '@/constants/layout';
 import {
   DIAL_FACE,
   dialAngleDeg,
@@ -18,8 +19,6 @@ import { LitGlobe } from './LitGlobe';
 
 const LABEL_WIDTH_PT = 60;
 const LABEL_HEIGHT_PT = 18;
-/** The room that the top and bottom labels need beyond the dial's own square. */
-export const DIAL_MARGIN_PT = 12;
 
 const Hand = memo(function Hand({
   drawing,

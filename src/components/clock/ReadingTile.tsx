@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
-    paddingVertical: 7,
+    paddingVertical: 5,
     borderRadius: RADIUS.card,
   },
   label: { textTransform: 'uppercase', textAlign: 'center' },
