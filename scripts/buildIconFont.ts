@@ -3,13 +3,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 
 const ICON_NAMES = `
-  alarm alert-circle-outline alert-outline arrow-left bell-off-outline bell-outline calendar
-  calendar-clock cellphone check check-circle chevron-double-left chevron-double-right chevron-down
-  chevron-left chevron-right chevron-up clock-outline close cog-outline database-alert-outline
-  delete-outline earth flag-checkered history information-outline map-marker-outline minus navigation orbit
-  pause pencil-outline pin pin-outline play plus radiobox-blank radiobox-marked refresh replay
-  rocket-launch-outline satellite-uplink shield-check-outline stop swap-horizontal
-  theme-light-dark timer-outline timer-sand weather-night white-balance-sunny widgets-outline
+  alarm alert-outline arrow-left bell-off-outline calendar-clock chevron-right clock-outline close
+  cog-outline database-alert-outline delete-outline earth history information-outline
+  map-marker-outline minus navigation orbit pause pencil-outline pin pin-outline play plus
+  radiobox-blank radiobox-marked refresh rocket-launch-outline satellite-uplink stop
+  swap-horizontal theme-light-dark timer-outline weather-night white-balance-sunny widgets-outline
 `
   .trim()
   .split(/\s+/);

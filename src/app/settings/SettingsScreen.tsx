@@ -41,7 +41,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <Page title="Settings">
-      <ScrollBody>
+      <ScrollBody
+        secondColumn={
+          <>
+            <OutlinedGroup legend="Planets">
+              <AppearanceCards />
+            </OutlinedGroup>
+            <LinkCard
+              icon="information-outline"
+              title="About Othernoon"
+              description="Method, accuracy, sources and privacy"
+              onPress={() => navigation.navigate('About')}
+            />
+          </>
+        }
+      >
         <OutlinedGroup legend="Clock">
           <RadioCards
             label="Hour mode"
@@ -56,10 +70,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(clock24) => change({ clock24 })}
           />
         </OutlinedGroup>
-        <KeepAwakeSetting />
-        <OutlinedGroup legend="Planets">
-          <AppearanceCards />
-        </OutlinedGroup>
         <OutlinedGroup legend="Theme">
           <Segmented
             label="Theme"
@@ -68,17 +78,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(theme) => change({ theme })}
           />
         </OutlinedGroup>
+        <KeepAwakeSetting />
         <LinkCard
           icon="widgets-outline"
           title="Widgets"
           description="Dials, orbits and timers for your Home Screen"
           onPress={() => navigation.navigate('Widgets')}
-        />
-        <LinkCard
-          icon="information-outline"
-          title="About Othernoon"
-          description="Method, accuracy, sources and privacy"
-          onPress={() => navigation.navigate('About')}
         />
       </ScrollBody>
     </Page>

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { nanoid } from 'nanoid/non-secure';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useServices } from '@/contexts/services';
 import { useFormExit } from '@/hooks/useFormExit';
 import { LANDERS, type Lander } from '@/models/landers';
 import { landingOf, type Mission } from '@/models/mission';
+import { createFormResolver } from '../forms/createFormResolver';
 import { FormPage } from '../layouts/FormPage';
 import { OutlinedGroup } from '../layouts/OutlinedGroup';
 import { DeleteMissionButton } from './DeleteMissionButton';
@@ -51,8 +51,7 @@ function FormPreview(): ReactElement {
 export function MissionForm({ mission }: { mission?: Mission }): ReactElement {
   const { missions, device } = useServices();
   const form = useForm<MissionFormInput, unknown, MissionFormOutput>({
-    // The Zod resolver would add the Zod 4 core to the bundle.
-    resolver: standardSchemaResolver(missionFormSchema),
+    resolver: createFormResolver(missionFormSchema),
     defaultValues: mission ? toFormInput(mission.name, mission) : DEFAULT_FORM_INPUT,
     mode: 'onTouched',
   });

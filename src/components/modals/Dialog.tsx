@@ -61,6 +61,7 @@ export function Dialog({
                 children
               ) : (
                 <ScrollView
+                  tabIndex={0}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.content}
                 >

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { useStartConfirmation } from '@/hooks/useStartConfirmation';
 import { planetField } from '@/models/fields';
 import { labelField, nearestPlanetMinutes, type Preset } from '@/models/preset';
 import { ActionButton } from '../controls/ActionButton';
+import { createFormResolver } from '../forms/createFormResolver';
 import { parsedText } from '../forms/parsedText';
 import { PlanetPicker } from '../forms/PlanetPicker';
 import { TextField } from '../forms/TextField';
@@ -45,7 +45,7 @@ export function PresetForm({ preset }: { preset?: Preset }): ReactElement {
     nearestPlanetMinutes(planet, hourMode, DEFAULT_EARTH_MINUTES);
 
   const { control, formState, handleSubmit, setValue } = useForm<FormInput, unknown, FormOutput>({
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     mode: 'onChange',
     defaultValues: {
       planet: preset?.planet ?? selectedPlanet,
