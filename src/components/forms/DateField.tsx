@@ -33,7 +33,7 @@ export function DateField({ onPick, ...field }: Props): ReactElement {
   return (
     <>
       <TextField
-        placeholder="2012-08-06 05:17"
+        placeholder="e.g. 2012-08-06 05:17"
         hint="UTC, unless you add a zone. The time is optional."
         autoCapitalize="none"
         autoCorrect={false}

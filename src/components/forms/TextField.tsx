@@ -1,11 +1,19 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { RADIUS, SPACE } from '@/constants/layout';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Text, TextInput, useTheme } from 'react-native-paper';
+import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
 import { FieldNote } from './FieldNote';
 
-/** The room that Paper keeps above the outline for the label. Buttons centre on the outline. */
-const LABEL_RISE_PT = 6;
+const MAX_FONT_SCALE = 1.5;
+const LABEL_LINE_HEIGHT_PT = 16;
+/** Fits "137.42° E". When large text needs more, the buttons wrap onto their own line. */
+const MIN_INPUT_WIDTH_PT = 110;
 
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'error' | 'label' | 'style'> {
   label: string;
@@ -27,18 +35,36 @@ export function TextField({
   style,
   ...input
 }: Props): ReactElement {
+  const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={[styles.field, style]}>
-      <View style={styles.line}>
+      <View style={styles.row}>
         {before}
-        <View style={styles.input}>
+        <View style={[styles.inputColumn, { minWidth: MIN_INPUT_WIDTH_PT * fontScale }]}>
+          {/* Paper's floating label is cropped at large font scales. */}
+          <Text
+            aria-hidden
+            variant="labelMedium"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={[
+              styles.label,
+              {
+                color: error ? colors.error : colors.primary,
+                backgroundColor: colors.background,
+                marginBottom: (-LABEL_LINE_HEIGHT_PT * fontScale) / 2,
+              },
+            ]}
+          >
+            {label}
+          </Text>
           <TextInput
             mode="outlined"
-            label={label}
             aria-label={label}
             error={Boolean(error)}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             outlineStyle={styles.outline}
-            style={styles.text}
+            style={styles.input}
             {...input}
           />
         </View>
@@ -51,8 +77,23 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.tight },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gap, paddingTop: LABEL_RISE_PT },
-  input: { flex: 1, marginTop: -LABEL_RISE_PT },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: SPACE.gap,
+  },
+  inputColumn: { flex: 1 },
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginHorizontal: 10,
+    paddingHorizontal: SPACE.tight,
+    fontSize: 12,
+    lineHeight: LABEL_LINE_HEIGHT_PT,
+    pointerEvents: 'none',
+  },
   outline: { borderRadius: RADIUS.group },
-  text: { height: 48 },
+  input: { height: TOUCH_TARGET_PT },
 });
