@@ -80,6 +80,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </OutlinedGroup>
         <KeepAwakeSetting />
         <LinkCard
+          testID="settings-widgets"
           icon="widgets-outline"
           title="Widgets"
           description="Dials, orbits and timers for your Home Screen"

@@ -9,6 +9,7 @@ interface Props {
   title: string;
   description: string;
   onPress: () => void;
+  testID?: string;
 }
 
 /** Leads to another screen. */
