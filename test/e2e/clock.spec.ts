@@ -7,7 +7,7 @@ async function typeLongitude(page, text) {
   await page.keyboard.press('Enter');
 }
 
-test('acceptance check 1: Mars reference time', async ({ page }) => {
+test('check 1: Mars reference time', async ({ page }) => {
   await openPausedAt(page, '/', REFERENCE);
   await shown(page, 'planet-mars').click();
   await expect(shown(page, 'mean-time')).toHaveText('23:59:39');
@@ -19,7 +19,7 @@ test('acceptance check 1: Mars reference time', async ({ page }) => {
   await expect(page.getByText('Mars Year 24')).toBeVisible();
 });
 
-test('acceptance check 3: Mercury Earth-second maximum', async ({ page }) => {
+test('check 3: Mercury Earth-second maximum', async ({ page }) => {
   await openAt(page, '/clock', REFERENCE);
   await shown(page, 'planet-mercury').click();
   await page.getByRole('radio', { name: 'Earth seconds' }).click();
@@ -75,6 +75,23 @@ test('Jupiter’s clock shows every one of its short seconds', async ({ page }) 
   ];
   expect(seconds.length).toBeGreaterThanOrEqual(10);
   expect(seconds).toEqual(seconds.map((_, index) => (seconds[0] + index) % 60));
+});
+
+test('a tick does not modify the planet drawings', async ({ page }) => {
+  await openPausedAt(page, '/clock', REFERENCE);
+  await expect(shown(page, 'clock-globe')).toBeVisible();
+  const mutations = await page.evaluateHandle(() => {
+    const records: MutationRecord[] = [];
+    const observer = new MutationObserver((batch) => records.push(...batch));
+    const selector = '[data-testid^=planet-] svg, [data-testid=clock-globe] svg:first-of-type';
+    for (const svg of document.querySelectorAll(selector)) {
+      observer.observe(svg, { subtree: true, childList: true, attributes: true });
+    }
+    return records;
+  });
+  await page.clock.runFor(5000);
+  await expect(shown(page, 'mean-time')).toHaveText('23:59:44');
+  expect(await mutations.evaluate((records) => records.length)).toBe(0);
 });
 
 test('on Venus something moves between its slow seconds', async ({ page }) => {
