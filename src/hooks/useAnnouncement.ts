@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Makes the screen reader speak `message` when it appears or changes. iOS has no live regions,
+ * and on Android `Text` ignores `aria-live`.
+ */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
