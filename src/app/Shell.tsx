@@ -16,8 +16,9 @@ const DOCUMENT_TITLE = { enabled: false };
 function BehindDialogs({ children }: PropsWithChildren): ReactElement {
   const isCovered = useIsDialogOpen();
   // Phones ignore `inert`, which keeps a browser's Tab key inside the dialog.
+  // If collapsable, each change of `aria-hidden` would detach and reattach every native screen.
   return (
-    <View aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
+    <View collapsable={false} aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
       {children}
     </View>
   );

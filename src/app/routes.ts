@@ -5,6 +5,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { Linking } from 'react-native';
 import type { PlanetParams } from '@/hooks/usePlanetParam';
 
 export type ClockStackParams = {
@@ -52,6 +53,8 @@ export type ScreenProps<Name extends keyof StackParams> = CompositeScreenProps<
 
 export const LINKING: LinkingOptions<TabParams> = {
   prefixes: ['othernoon://'],
+  // The default has a 150 ms timeout, which drops a widget's link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     screens: {
       ClockTab: {
