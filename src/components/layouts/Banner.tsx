@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon, type IconName } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 
@@ -21,6 +22,7 @@ export function Banner({
   testID,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(message);
   const [backgroundColor, color] =
     tone === 'error'
       ? [colors.errorContainer, colors.onErrorContainer]

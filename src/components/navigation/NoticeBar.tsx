@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { COLUMN_MAX_WIDTH_PT, RADIUS, TAB_BAR_HEIGHT_PT } from '@/constants/layout';
 import { useNotice } from '@/contexts/notices';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const NOTICE_MS = 4000;
 
 export function NoticeBar(): ReactElement | null {
   const { notice, dismiss } = useNotice();
+  // On Android the snackbar is a live region.
+  useAnnouncement(Platform.OS === 'ios' ? notice?.message : undefined);
   return (
     notice && (
       <Snackbar

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { COLUMN_MAX_WIDTH_PT, TAB_BAR_HEIGHT_PT } from '@/constants/layout';
 
@@ -28,7 +28,8 @@ export function TabBar({
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              // iOS has no trait for the "tab" role, so VoiceOver would read it as static text.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={focused}
               onPress={open}
               style={styles.tab}
