@@ -5,13 +5,14 @@ import { createCamera } from './sphere/camera';
 import { SPHERE_RADIUS } from './sphere/disc';
 import {
   drawAtmosphere,
+  drawBacklight,
   drawFixedLight,
   drawLimbDarkening,
   GLOW_EXTENT_RADII,
 } from './sphere/lighting';
 import { drawMeridian } from './sphere/meridian';
 import { buildOcclusionClip, drawRing, drawRingShadow, projectRingPlane } from './sphere/rings';
-import { DEFAULT_TWILIGHT, drawTwilight } from './sphere/terminator';
+import { createTwilightProfile, drawTwilight } from './sphere/terminator';
 import { createEarth } from './worlds/earth';
 import { createJupiter } from './worlds/jupiter';
 import { createMars } from './worlds/mars';
@@ -115,7 +116,7 @@ export function drawGlobe(view: GlobeView): Drawing {
 /** The layer over a globe of the same view that dims its night side and marks its meridian. */
 export function drawNightSide(view: GlobeView, sunlight: Sunlight): Drawing {
   const world = WORLD_FACTORIES[view.planet](view);
-  const { rings = [], twilight = DEFAULT_TWILIGHT } = world;
+  const { rings = [], atmosphere, twilight = createTwilightProfile(world.nightColor) } = world;
   const centreDeg = view.centreLongitudeEastDeg ?? world.defaultLongitudeEastDeg;
   const azimuthDeg = sunlight.subsolarLongitudeEastDeg - centreDeg;
   const sunLatitudeDeg = getSphereLatitudeDeg(world, sunlight.subsolarLatitudeDeg);
@@ -129,7 +130,11 @@ export function drawNightSide(view: GlobeView, sunlight: Sunlight): Drawing {
     z: forward * cosDeg(viewLatitudeDeg) + northward * sinDeg(viewLatitudeDeg),
   };
   return composeLayers(world, view.detail, {
-    sphere: [drawTwilight(sun, twilight), ...drawMeridian(viewLatitudeDeg)],
+    sphere: [
+      drawTwilight(sun, twilight),
+      ...(atmosphere ? drawBacklight(sun, atmosphere.color) : []),
+      ...drawMeridian(viewLatitudeDeg),
+    ],
     sphereClip: buildOcclusionClip(rings, world.viewLatitudeDeg),
     ringPlane: rings.length > 0 ? [drawRingShadow(rings, azimuthDeg, sunLatitudeDeg)] : [],
   });

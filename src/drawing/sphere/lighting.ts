@@ -1,4 +1,4 @@
-import { cosDeg, sinDeg } from '@/astronomy/math';
+import { cosDeg, sinDeg, type Vector } from '@/astronomy/math';
 import type { Shape } from '../shapes';
 import { createCentredGradient, drawDisc, SPHERE_RADIUS } from './disc';
 
@@ -6,6 +6,7 @@ import { createCentredGradient, drawDisc, SPHERE_RADIUS } from './disc';
 export const GLOW_EXTENT_RADII = 1.05;
 
 const LIGHT_DIRECTION_DEG = 217;
+const BACKLIGHT_OFFSET = 0.05 * SPHERE_RADIUS;
 const HIGHLIGHT_OFFSET = 0.42 * SPHERE_RADIUS;
 
 export function drawLimbDarkening(color: string, opacity: number): Shape {
@@ -52,4 +53,24 @@ export function drawAtmosphere({ color, opacity }: { color: string; opacity: num
     [1, color, 0],
   ] as const;
   return drawDisc(createCentredGradient(stops, radius), radius);
+}
+
+/** The rim that an atmosphere scatters forward when `sun` is behind the globe (`sun.z` < 0). */
+export function drawBacklight(sun: Vector, color: string): Shape[] {
+  if (sun.z >= 0) return [];
+  const opacity = sun.z ** 2;
+  // Centred away from the Sun, so that the rim is widest on the sunward limb.
+  const rim = drawDisc({
+    kind: 'radialGradient',
+    cx: Math.round(-sun.x * BACKLIGHT_OFFSET),
+    cy: Math.round(-sun.y * BACKLIGHT_OFFSET),
+    r: Math.round(SPHERE_RADIUS + Math.hypot(sun.x, sun.y) * BACKLIGHT_OFFSET),
+    stops: [
+      [0.86, color, 0],
+      [0.94, color, 0.1 * opacity],
+      [0.98, color, 0.36 * opacity],
+      [1, color, 0.9 * opacity],
+    ],
+  });
+  return [rim, drawAtmosphere({ color, opacity: 0.7 * opacity ** 3 })];
 }

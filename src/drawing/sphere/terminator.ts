@@ -11,18 +11,28 @@ export type TwilightProfile = readonly (readonly [
   opacity: number,
 ])[];
 
-/** Indigo, because black turns pale clouds a muddy grey. */
 export const NIGHT_COLOR = '#050D32';
 
-export const DEFAULT_TWILIGHT: TwilightProfile = [
-  [26, '#341812', 0],
-  [16, '#341812', 0.05],
-  [9, '#2C1420', 0.16],
-  [3, '#1C102A', 0.34],
-  [-1, '#0F0E2E', 0.49],
-  [-5, NIGHT_COLOR, 0.6],
-  [-11, NIGHT_COLOR, 0.66],
-];
+/**
+ * Darkest just past the terminator and lighter towards midnight, so that a globe seen from its
+ * night side keeps its colours and its round shape.
+ */
+export function createTwilightProfile(nightColor = NIGHT_COLOR): TwilightProfile {
+  return [
+    [26, nightColor, 0],
+    [16, nightColor, 0.05],
+    [9, nightColor, 0.16],
+    [3, nightColor, 0.34],
+    [-1, nightColor, 0.5],
+    [-5, nightColor, 0.63],
+    [-12, nightColor, 0.72],
+    [-30, nightColor, 0.7],
+    [-50, nightColor, 0.61],
+    [-60, nightColor, 0.57],
+    [-70, nightColor, 0.545],
+    [-80, nightColor, 0.535],
+  ];
+}
 
 /** The circle meets the ellipse on the Sun's axis and at this distance from it. */
 const FIT_HEIGHT_RADII = 0.85;
@@ -41,6 +51,7 @@ function createTwilightGradient(phaseDeg: number, profile: TwilightProfile): Gra
       .map(([elevationDeg, color, opacity]): GradientStop => {
         return [getOffset(getAxisX(elevationDeg) + elevationDeg / 2000), color, opacity];
       })
+      .filter(([offset]) => offset >= 0)
       .sort((a, b) => a[0] - b[0]);
 
   const terminatorX = getAxisX(0);
@@ -56,7 +67,8 @@ function createTwilightGradient(phaseDeg: number, profile: TwilightProfile): Gra
     cx: Math.round(centreX * SPHERE_RADIUS),
     cy: 0,
     r: Math.round(radius * SPHERE_RADIUS),
-    stops: createStops((x) => Math.abs(x - centreX) / radius),
+    // A stop beyond the centre has a negative offset and is dropped.
+    stops: createStops((x) => (Math.sign(terminatorX) * (x - centreX)) / radius),
   };
 }
 

@@ -27,6 +27,7 @@ export function createJupiter({ detail }: WorldOptions): World {
     viewLatitudeDeg: 0,
     flattening: 0.0649,
     shadowColor: '#22160E',
+    nightColor: '#1E0A08',
     limbDarkening: 0.46,
     atmosphere: { color: '#E9DCC6', opacity: 0.18 },
     drawSurface: (camera) => [

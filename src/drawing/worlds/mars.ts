@@ -104,6 +104,7 @@ export function createMars({ detail }: WorldOptions): World {
     viewLatitudeDeg: 11,
     flattening: 0.0059,
     shadowColor: SHADOW_COLOR,
+    nightColor: '#24040E',
     // Most of the limb darkening goes under the ice, which keeps the caps white.
     limbDarkening: 0.06,
     atmosphere: { color: '#F5BE9C', opacity: 0.42 },

@@ -24,6 +24,7 @@ export function createNeptune({ detail }: WorldOptions): World {
     rollDeg: -28.32,
     flattening: 0.0171,
     shadowColor: '#0A2866',
+    nightColor: '#020E4A',
     limbDarkening: 0.5,
     atmosphere: { color: '#AEDAFF', opacity: 0.55 },
     drawSurface: (camera) => [

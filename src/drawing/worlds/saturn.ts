@@ -117,6 +117,7 @@ export function createSaturn({ appearance, detail }: WorldOptions): World {
     rollDeg: -26.73,
     flattening: 0.098,
     shadowColor: isRingMatched ? '#2A2622' : '#2A1B0A',
+    nightColor: '#221004',
     limbDarkening: 0.48,
     rings: RINGS[detail],
     drawRinglets,

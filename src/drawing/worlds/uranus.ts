@@ -16,16 +16,15 @@ const HAZE: BandProfile = [
   [90, '#EDFBF5'],
 ];
 
-/** The radii are true; the widths are exaggerated, as the real ones are under 100 km. */
+/** Not to scale: the real rings are under 100 km wide, and at 2 radii would halve the globe. */
 const RINGS: Record<Detail, readonly Ring[]> = {
   large: [
-    { innerRadii: 1.645, outerRadii: 1.657, colors: ['#B5D8E6'], opacity: 0.3 },
-    { innerRadii: 1.745, outerRadii: 1.757, colors: ['#B5D8E6'], opacity: 0.4 },
-    { innerRadii: 1.782, outerRadii: 1.794, colors: ['#B5D8E6'], opacity: 0.4 },
-    { innerRadii: 1.865, outerRadii: 1.885, colors: ['#B5D8E6'], opacity: 0.4 },
-    { innerRadii: 1.98, outerRadii: 2.02, colors: ['#DDF2F8'], opacity: 0.85 },
+    { innerRadii: 1.226, outerRadii: 1.232, colors: ['#B5D8E6'], opacity: 0.3 },
+    { innerRadii: 1.259, outerRadii: 1.265, colors: ['#B5D8E6'], opacity: 0.4 },
+    { innerRadii: 1.274, outerRadii: 1.28, colors: ['#B5D8E6'], opacity: 0.4 },
+    { innerRadii: 1.303, outerRadii: 1.313, colors: ['#B5D8E6'], opacity: 0.4 },
+    { innerRadii: 1.34, outerRadii: 1.362, colors: ['#DDF2F8'], opacity: 0.85 },
   ],
-  // Not to scale: a true epsilon ring would halve the globe in a row of planets.
   small: [{ innerRadii: 1.26, outerRadii: 1.36, colors: ['#DDF2F8'], opacity: 0.75 }],
 };
 
@@ -36,6 +35,7 @@ export function createUranus({ detail }: WorldOptions): World {
     rollDeg: -97.77,
     flattening: 0.0229,
     shadowColor: '#0A3044',
+    nightColor: '#00203C',
     limbDarkening: 0.4,
     atmosphere: { color: '#BFF2F5', opacity: 0.5 },
     rings: RINGS[detail],

@@ -25,6 +25,7 @@ function createCloudFace(detail: Detail): World {
     defaultLongitudeEastDeg: 0,
     viewLatitudeDeg: 6,
     shadowColor: '#6A4218',
+    nightColor: '#2A0A04',
     limbDarkening: 0.36,
     atmosphere: { color: '#FFF0C8', opacity: 0.6 },
     drawSurface: (camera) => [
@@ -41,6 +42,7 @@ function createRadarFace(detail: Detail): World {
     defaultLongitudeEastDeg: 88,
     viewLatitudeDeg: 18,
     shadowColor: '#220C02',
+    nightColor: '#2A0A04',
     limbDarkening: 0.42,
     atmosphere: { color: '#FFB860', opacity: 0.3 },
     drawSurface: (camera) => [

@@ -23,6 +23,9 @@ export interface World {
   /** The opacity of `shadowColor` at the limb. */
   limbDarkening: number;
   atmosphere?: { color: string; opacity: number };
+  /** A dark shade of the surface's own hue, since a neutral one turns the night side grey. */
+  nightColor?: string;
+  /** Replaces the profile derived from `nightColor`. */
   twilight?: TwilightProfile;
   /** Innermost first. */
   rings?: readonly Ring[];

@@ -75,6 +75,18 @@ test.each(PLANET_IDS)('%s keeps a third of its brightness at midnight', (planet)
   expect(night.brightness).toBeGreaterThan(day.brightness / 3);
 });
 
+test.each(['venus', 'mars', 'jupiter'] as const)('%s keeps its warm hue at midnight', (planet) => {
+  const view = createView(planet);
+  const { red, blue } = rasterize(drawGlobe(view), drawNightSide(view, MIDNIGHT))(10, -10);
+  expect(red).toBeGreaterThan(1.2 * blue);
+});
+
+test('the atmosphere of Venus is a bright ring at midnight', () => {
+  const view = createView('venus');
+  const getPixel = rasterize(drawGlobe(view), drawNightSide(view, MIDNIGHT));
+  expect(getPixel(GLOBE_RADIUS - 1, 0).brightness).toBeGreaterThan(2 * getPixel(75, 0).brightness);
+});
+
 test('night does not dim the city lights', () => {
   const getPixel = rasterize(
     drawNightSide(createView('earth', 0, { earthFace: 'faceC' }), MIDNIGHT),
