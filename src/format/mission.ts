@@ -8,7 +8,7 @@ import { formatLocalDate, formatLocalTime } from './earthTime';
 import { formatUtc, LAST_TYPED_UTC_MS } from './instant';
 import { formatLongitude } from './longitude';
 import { formatCount } from './numbers';
-import { accept, refuse, tidyTyped, type Parsed } from './parsed';
+import { accept, parseInteger, refuse, tidyTyped, type Parsed } from './parsed';
 
 /** What changes about a mission as time passes. Sols are not grouped, as missions print them. */
 export interface SolText {
@@ -64,11 +64,8 @@ export function describeClock({ lander, longitudeEastDeg }: MissionClock): strin
 
 /** Reads "1000", "Sol 1,000" and the zero-padded numbers of archives. */
 export function parseSol(typed: string, clock: MissionClock): Parsed<number> {
-  const text = tidyTyped(typed).replace(/^(sol ?)?#?/i, '');
-  if (!/^-?(\d+|\d{1,3}([, ]\d{3})+)$/.test(text)) {
-    return refuse('A sol is a whole number, such as 1000.');
-  }
-  const sol = Number(text.replace(/[, ]/g, ''));
+  const sol = parseInteger(tidyTyped(typed).replace(/^(sol[.:]? ?)?#?| ?sols?$/gi, ''));
+  if (Number.isNaN(sol)) return refuse('A sol is a whole number, such as 1000.');
   if (sol < clock.firstSol) return refuse(`This mission counts from sol ${clock.firstSol}.`);
   const furthestSol = solReading(clock, LAST_TYPED_UTC_MS).sol;
   return sol > furthestSol

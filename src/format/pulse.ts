@@ -20,6 +20,11 @@ export function formatLightDistance(distanceKm: number): string {
     : `${formatGrouped(roundedKm)} km`;
 }
 
+/** "2.19", or "15,027" without the fraction from 100 upward. */
+export function formatCrossingCount(crossingCount: number): string {
+  return crossingCount < 100 ? crossingCount.toFixed(2) : formatGrouped(Math.floor(crossingCount));
+}
+
 /** "Your light is 26% of the way to Jupiter". */
 export function formatPulsePosition(session: Session, nowMs: number): string {
   if (session.planet === 'earth') return 'You are here';

@@ -82,7 +82,10 @@ export function readingTexts({
     'day-length': {
       label: 'Day length',
       figure: formatDayLength(face.planet),
-      detail: `1 s lasts ${formatStretchedSecond(face.planet)} s`,
+      detail:
+        face.planet === 'earth'
+          ? 'Noon to noon'
+          : `1 s lasts ${formatStretchedSecond(face.planet)} s`,
     },
     'next-noon': {
       label: 'Next noon',

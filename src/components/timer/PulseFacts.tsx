@@ -4,7 +4,7 @@ import { MS_PER_SEC } from '@/astronomy/units';
 import { useSettings } from '@/contexts/settings';
 import { formatDurationInWords } from '@/format/duration';
 import { formatLocalDate, formatLocalTime } from '@/format/earthTime';
-import { formatLightDistance } from '@/format/pulse';
+import { formatCrossingCount, formatLightDistance } from '@/format/pulse';
 import { getCrossingMs } from '@/models/pulse';
 import type { Session } from '@/models/session';
 import { FactGroup } from '../lists/FactGroup';
@@ -23,7 +23,10 @@ export function PulseFacts({ session }: { session: Session }): ReactElement {
       value: formatLightDistance(session.distanceKm),
     },
     { label: 'One crossing', value: formatDurationInWords(crossingMs / MS_PER_SEC) },
-    { label: 'Crossings by the end', value: (session.earthLengthMs / crossingMs).toFixed(2) },
+    {
+      label: 'Crossings by the end',
+      value: formatCrossingCount(session.earthLengthMs / crossingMs),
+    },
   ];
   return <FactGroup legend="Your light" facts={facts} />;
 }

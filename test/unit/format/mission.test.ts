@@ -20,12 +20,20 @@ test.each([
 
 const spirit = missionClock(real('spirit'));
 
-test.each(['1000', ' 1,000 ', '1 000', 'Sol 1000', 'sol01000', '#1000', '１０００'])(
-  '%j is sol 1000',
-  (typed) => {
-    expect(parseSol(typed, spirit).value).toBe(1000);
-  },
-);
+test.each([
+  '1000',
+  ' 1,000 ',
+  '1 000',
+  'Sol 1000',
+  'sol01000',
+  '#1000',
+  'Sol: 1000',
+  '1000.0',
+  '1000 sols',
+  '１０００',
+])('%j is sol 1000', (typed) => {
+  expect(parseSol(typed, spirit).value).toBe(1000);
+});
 
 test.each([
   ['1.000', 'whole number'],

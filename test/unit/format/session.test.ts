@@ -1,4 +1,5 @@
 import {
+  formatCrossingCount,
   formatLightDistance,
   formatPulsePosition,
   formatPulseResult,
@@ -74,4 +75,11 @@ test.each([
 ])('the result at %d light seconds is %j', (lightTimeSec, expected) => {
   const session = { ...createSession(), distanceKm: lightTimeSec * LIGHT_SECOND_KM };
   expect(formatPulseResult(session)).toBe(expected);
+});
+
+test.each([
+  [2.194, '2.19'],
+  [15027.58, '15,027'],
+])('%d crossings are formatted as %s', (crossingCount, expected) => {
+  expect(formatCrossingCount(crossingCount)).toBe(expected);
 });
