@@ -45,6 +45,18 @@ export function shown(page: Page, testId: string) {
   return page.getByTestId(testId).filter({ visible: true });
 }
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function clickButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function selectRadio(page: Page, name: string | RegExp) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }

@@ -1,10 +1,9 @@
-import { expect, openAt, openTab, shown, test } from './fixtures';
+import { expect, getButton, openAt, openTab, shown, test } from './fixtures';
 import {
   addLander,
   addMission,
   deleteOpenMission,
   fillMissionForm,
-  getButton,
   saveForm,
 } from './missionSteps';
 

@@ -1,8 +1,4 @@
-import { expect, shown } from './fixtures';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { expect, getButton, shown } from './fixtures';
 
 export async function fillMissionForm(
   page,

@@ -1,5 +1,5 @@
-import { expect, shown, test } from './fixtures';
-import { addLander, getButton } from './missionSteps';
+import { expect, getButton, shown, test } from './fixtures';
+import { addLander } from './missionSteps';
 
 test('missions and pins survive a browser restart', async ({
   playwright,

@@ -1,5 +1,5 @@
-import { expect, openAt, openPausedAt, shown, test } from './fixtures';
-import { addLander, addMission, deleteOpenMission, getButton } from './missionSteps';
+import { expect, getButton, openAt, openPausedAt, shown, test } from './fixtures';
+import { addLander, addMission, deleteOpenMission } from './missionSteps';
 
 // Curiosity's published clock reads sol 3965, 03:13 at this instant.
 const NOW_UTC = '2023-10-01T17:12:27Z';

@@ -1,8 +1,16 @@
-import { expect, openAt, openPausedAt, openTab, setAppVisible, shown, test } from './fixtures';
+import {
+  expect,
+  getButton,
+  openAt,
+  openPausedAt,
+  openTab,
+  setAppVisible,
+  shown,
+  test,
+} from './fixtures';
 import {
   createPreset,
   fillPresetForm,
-  getButton,
   LAUNCH_UTC,
   relaunchAt,
   savePresetForm,

@@ -3,10 +3,6 @@ import { expect, shown } from './fixtures';
 
 export const LAUNCH_UTC = '2027-01-08T19:00:00Z';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 export async function fillPresetForm(page: Page, planet: string, minutes: string, label = '') {
   await shown(page, 'preset-add').click();
   await page.getByRole('radio', { name: planet, exact: true }).click();

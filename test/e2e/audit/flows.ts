@@ -1,17 +1,9 @@
 // Between them, these flows open every screen and dialog. Each yields the name of a state it reaches.
 import type { Page } from '@playwright/test';
-import { expect, openTab, shown } from '../fixtures';
+import { clickButton, expect, openTab, selectRadio, shown } from '../fixtures';
 
 export const LONG_MISSION_NAME = 'Interplanetary Reconnaissance Lander XIV';
 export const LONG_PRESET_LABEL = 'Write the conference abstract';
-
-async function clickButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function selectRadio(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function* visitDialog(page: Page, stateName: string, closeButtonName: string) {
   await expect(page.getByRole('dialog')).toBeVisible();
