@@ -1,5 +1,5 @@
-import { expect, openAt, openTab, shown, test } from './fixtures';
-import { createPreset, fillPresetForm, getButton, LAUNCH_UTC, savePresetForm } from './timerSteps';
+import { expect, getButton, openAt, openTab, shown, test } from './fixtures';
+import { createPreset, fillPresetForm, LAUNCH_UTC, savePresetForm } from './timerSteps';
 
 test.beforeEach(({ page }) => openAt(page, '/timer', LAUNCH_UTC));
 
@@ -92,4 +92,12 @@ test('starting from the form saves no preset', async ({ page }) => {
 test('a link to an unknown preset opens the list', async ({ page }) => {
   await page.goto('/timer/presets/unknown');
   await expect(getButton(page, 'Create your first timer')).toBeVisible();
+});
+
+test('Mercury states the length of its minute instead of one suggestion', async ({ page }) => {
+  await openAt(page, '/timer/presets/new', '2027-01-08T19:00:00Z');
+  await page.getByRole('radio', { name: 'Mercury' }).click();
+  // A day of 4222:28 divided by 1,440.
+  await expect(page.getByText('One Mercury minute lasts 2 h 56 min on Earth.')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'Suggested lengths' })).toHaveCount(0);
 });

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
+import { planetName } from '@/astronomy';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { formatBothLengths, formatEarthLength } from '@/format/session';
+import { formatBothLengths, formatEarthEquivalent, formatEarthLength } from '@/format/session';
 import { suggestedPlanetMinutes } from '@/models/preset';
 import type { SessionLength } from '@/models/session';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
+import { FieldNote } from '../forms/FieldNote';
 
 interface Props extends Omit<SessionLength, 'planetMinutes'> {
   selectedMinutes: number | null;
@@ -20,9 +22,16 @@ export function MinuteSuggestions({
   onSelect,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const suggestions = suggestedPlanetMinutes(planet, hourMode);
+  // On Mercury and Venus, one stretched minute already exceeds every suggested length.
+  if (suggestions.length === 1) {
+    const oneMinute = formatEarthEquivalent({ planet, hourMode, planetMinutes: 1 });
+    return <FieldNote hint={`One ${planetName(planet)} minute lasts ${oneMinute}.`} />;
+  }
+
   return (
     <View role="radiogroup" aria-label="Suggested lengths" style={styles.row}>
-      {suggestedPlanetMinutes(planet, hourMode).map((planetMinutes) => {
+      {suggestions.map((planetMinutes) => {
         const length = { planet, hourMode, planetMinutes };
         const isSelected = planetMinutes === selectedMinutes;
         const color = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
