@@ -1,10 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { useTheme } from 'react-native-paper';
+import { BehindDialogs } from '@/components/modals/BehindDialogs';
 import { NoticeBar } from '@/components/navigation/NoticeBar';
 import { SessionHost } from '@/components/timer/SessionHost';
-import { useIsDialogOpen } from '@/contexts/dialogs';
 import { useHasPainted } from '@/hooks/useHasPainted';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
 import { LINKING } from './routes';
@@ -12,17 +11,6 @@ import { Tabs } from './Tabs';
 import { navigationTheme } from './theme';
 
 const DOCUMENT_TITLE = { enabled: false };
-
-function BehindDialogs({ children }: PropsWithChildren): ReactElement {
-  const isCovered = useIsDialogOpen();
-  // Phones ignore `inert`, which keeps a browser's Tab key inside the dialog.
-  // If collapsable, each change of `aria-hidden` would detach and reattach every native screen.
-  return (
-    <View collapsable={false} aria-hidden={isCovered} {...{ inert: isCovered }} style={styles.fill}>
-      {children}
-    </View>
-  );
-}
 
 /** A component of its own, so that a foreground change does not re-render the navigators. */
 function WidgetSync(): null {
@@ -55,7 +43,3 @@ export function Shell(): ReactElement {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -4,17 +4,22 @@ import { Modal, Portal, Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useCountAsOpenDialog } from '@/contexts/dialogs';
 import type { ActionButtonProps } from '../controls/ActionButton';
+import { bindKeys } from '../controls/keys';
 import { ButtonRow } from '../layouts/ButtonRow';
 
 interface Props {
   title: string;
   buttons: readonly ActionButtonProps[];
-  /** A tap outside, or Android's back button. */
+  /** A tap outside, the Escape key or Android's back button. */
   onDismiss: () => void;
   /** Drawn at the app's root, so outside the screen's navigator and ticker. */
   children: ReactNode;
   /** For children that are a list and scroll by themselves. */
   hasOwnScrolling?: boolean;
+}
+
+function focusView(view: View | null): void {
+  view?.focus();
 }
 
 /** Open for as long as it is mounted. */
@@ -27,6 +32,8 @@ export function Dialog({
 }: Props): ReactElement {
   const { colors } = useTheme();
   useCountAsOpenDialog();
+  // The capture phase, because a text input stops key events from bubbling.
+  const keyProps = { onKeyDownCapture: bindKeys({ Escape: onDismiss }).onKeyDown };
 
   return (
     <Portal>
@@ -43,20 +50,26 @@ export function Dialog({
               role="dialog"
               aria-modal
               aria-label={title}
+              tabIndex={-1}
+              {...keyProps}
               style={[
                 styles.dialog,
+                styles.noFocusRing,
                 { backgroundColor: colors.background, borderColor: colors.outlineVariant },
               ]}
             >
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="titleLarge"
-                maxFontSizeMultiplier={1.5}
-                style={styles.title}
-              >
-                {title}
-              </Text>
+              {/* Focused on mount, before any `autoFocus` input in `children` takes the focus. */}
+              <View ref={focusView} tabIndex={-1} style={styles.noFocusRing}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="titleLarge"
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+              </View>
               {hasOwnScrolling ? (
                 children
               ) : (
@@ -95,6 +108,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: RADIUS.panel,
   },
+  noFocusRing: { outlineStyle: 'solid', outlineWidth: 0 },
   title: { textAlign: 'center' },
   content: { gap: SPACE.wideGap, paddingVertical: 6 },
 });

@@ -2,7 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { COLUMN_MAX_WIDTH_PT, TAB_BAR_HEIGHT_PT } from '@/constants/layout';
+import {
+  COLUMN_MAX_WIDTH_PT,
+  COMPACT_BAR_HEIGHT_PT,
+  SPACE,
+  TAB_BAR_HEIGHT_PT,
+} from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
+import { bindKeys } from '../controls/keys';
 
 export function TabBar({
   state,
@@ -11,6 +18,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const isShort = useIsShort();
   return (
     <View
       role="navigation"
@@ -32,13 +40,15 @@ export function TabBar({
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={focused}
               onPress={open}
-              style={styles.tab}
+              {...bindKeys({ ' ': open })}
+              style={[styles.tab, isShort && styles.compactTab]}
             >
               {({ pressed }) => (
                 <>
                   <View
                     style={[
                       styles.pill,
+                      isShort && styles.compactPill,
                       pressed && { backgroundColor: colors.outlineVariant },
                       focused && { backgroundColor: colors.primaryContainer },
                     ]}
@@ -75,6 +85,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  compactTab: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: SPACE.gap,
+    minHeight: COMPACT_BAR_HEIGHT_PT,
+  },
+  compactPill: { width: 40 },
   pill: {
     width: 60,
     height: 30,
