@@ -31,6 +31,7 @@ export type SettingsStackParams = {
   Settings: undefined;
   Widgets: undefined;
   WidgetEditor: { id?: string } | undefined;
+  WidgetPreset: undefined;
   About: undefined;
 };
 
@@ -83,6 +84,7 @@ export const LINKING: LinkingOptions<TabParams> = {
           Settings: 'settings',
           Widgets: 'settings/widgets',
           WidgetEditor: 'settings/widgets/edit',
+          WidgetPreset: 'settings/widgets/preset',
           About: 'settings/about',
         },
       },

@@ -10,6 +10,7 @@ import type { StackParams } from './routes';
 import { AboutScreen } from './settings/AboutScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { WidgetEditorScreen } from './settings/WidgetEditorScreen';
+import { WidgetPresetScreen } from './settings/WidgetPresetScreen';
 import { WidgetsScreen } from './settings/WidgetsScreen';
 import { EditPresetScreen } from './timer/EditPresetScreen';
 import { NewPresetScreen } from './timer/NewPresetScreen';
@@ -58,6 +59,7 @@ export function SettingsStack(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Widgets" component={WidgetsScreen} />
       <Stack.Screen name="WidgetEditor" component={WidgetEditorScreen} />
+      <Stack.Screen name="WidgetPreset" component={WidgetPresetScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

@@ -53,9 +53,12 @@ export function useWidgetEditor({ configId, configs, presets }: WidgetEditorInpu
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [unconfirmedPlan, setUnconfirmedPlan] = useState<SessionPlan | null>(null);
   const exit = useFormExit(!shallow(draft, initialConfig));
+  const isNew = initialConfig.id !== configId;
+  const defaultPresetId = isNew && presets.length === 1 ? presets[0]!.id : null;
+  const selectedPresetId = draft.presetId ?? defaultPresetId;
   const widget = useMemo(
-    () => resolveWidget(draft, presets, settings.longitudesDeg),
-    [draft, presets, settings.longitudesDeg],
+    () => resolveWidget({ ...draft, presetId: selectedPresetId }, presets, settings.longitudesDeg),
+    [draft, selectedPresetId, presets, settings.longitudesDeg],
   );
   const limitError = getWidgetLimitError(draft) ?? undefined;
   const isPresetMissing = widget.kind === 'timer' && !widget.plan;
@@ -89,7 +92,7 @@ export function useWidgetEditor({ configId, configs, presets }: WidgetEditorInpu
   }
 
   return {
-    isNew: initialConfig.id !== configId,
+    isNew,
     widget,
     setKind,
     updateDraft: (fields) => setDraft({ ...draft, ...fields }),

@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, openAt, openTab, shown, test } from './fixtures';
+import { clickButton, expect, openAt, openTab, selectRadio, shown, test } from './fixtures';
 
 // Mars24 gives 23:59:39 at this instant, so 10 Earth minutes later Mars reads 00:09.
 const START_UTC = '2000-01-06T00:10:00Z';
-
-async function selectRadio(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
-
-async function clickButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openNewWidget(page: Page) {
   await openAt(page, '/settings/widgets', START_UTC);
@@ -26,10 +18,13 @@ async function draftTimerWidget(page: Page, planetName: string) {
   await shown(page, 'preset-minutes').fill('25');
   await page.getByRole('textbox', { name: /Label/ }).fill('Focus');
   await clickButton(page, 'Save');
-  await expect(page.getByRole('button', { name: 'Add a timer' })).toBeVisible();
-  await openTab(page, 'Settings');
-  await selectRadio(page, /^Focus/);
+  await expect(page.getByRole('heading', { name: 'New widget' })).toBeVisible();
 }
+
+test('"Create a timer" returns to the editor with the new preset selected', async ({ page }) => {
+  await draftTimerWidget(page, 'Jupiter');
+  await expect(page.getByRole('radio', { name: /^Focus/ })).toBeChecked();
+});
 
 test('the widget list starts empty', async ({ page }) => {
   await openAt(page, '/settings', START_UTC);

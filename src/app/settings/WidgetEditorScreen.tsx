@@ -26,9 +26,7 @@ export function WidgetEditorScreen({
       configId={route.params?.id}
       configs={configs.items}
       presets={presets}
-      onCreatePreset={() =>
-        navigation.navigate('TimerTab', { screen: 'NewPreset', initial: false })
-      }
+      onCreatePreset={() => navigation.navigate('WidgetPreset')}
     />
   );
 }

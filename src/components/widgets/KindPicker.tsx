@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { SKY } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { drawWidgetKind } from '@/drawing/widgetKinds';
 import { WIDGET_KIND_NAMES } from '@/format/widgetContent';
-import type { WidgetKind } from '@/models/widget';
-import { Icon, type IconName } from '../controls/Icon';
+import { WIDGET_KINDS, type WidgetKind } from '@/models/widget';
 import { RadioCards } from '../forms/RadioCards';
+import { Picture } from '../sky/Picture';
 
-const KINDS: readonly { kind: WidgetKind; icon: IconName; description: string }[] = [
-  { kind: 'dial', icon: 'clock-outline', description: 'The time of day on one world' },
-  { kind: 'orbit', icon: 'orbit', description: 'Its place and its distance' },
-  { kind: 'timer', icon: 'timer-outline', description: 'Starts a session in one tap' },
-];
+const DESCRIPTIONS: Record<WidgetKind, string> = {
+  dial: 'The time of day on one world',
+  orbit: 'Its place and its distance',
+  timer: 'Starts a session in one tap',
+};
 
 interface Props {
   value: WidgetKind;
@@ -17,12 +20,25 @@ interface Props {
 }
 
 export function KindPicker({ value, onChange }: Props): ReactElement {
-  const { colors } = useTheme();
-  const options = KINDS.map(({ kind, icon, description }) => ({
+  const options = WIDGET_KINDS.map((kind) => ({
     value: kind,
     label: WIDGET_KIND_NAMES[kind],
-    description,
-    picture: <Icon name={icon} color={colors.primary} />,
+    description: DESCRIPTIONS[kind],
+    picture: (
+      <View style={styles.thumbnail}>
+        <Picture drawing={drawWidgetKind(kind)} />
+      </View>
+    ),
   }));
   return <RadioCards label="Kind" options={options} value={value} onChange={onChange} />;
 }
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 40,
+    height: 40,
+    padding: SPACE.tight,
+    borderRadius: RADIUS.button,
+    backgroundColor: SKY.top,
+  },
+});

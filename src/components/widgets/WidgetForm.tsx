@@ -40,13 +40,43 @@ export function WidgetForm({ onCreatePreset, ...input }: Props): ReactElement {
         }
         exit={editor.exit}
         onSave={editor.submitDraft}
-        header={
-          <LiveTicker>
-            <WidgetPreview widget={widget} />
-          </LiveTicker>
-        }
+        // On a small phone the field's own error can be scrolled out of view.
+        preview={errors.preset && <FieldNote hint="Not saved: this widget needs a preset." />}
         secondColumn={
           <>
+            {widget.kind === 'timer' ? (
+              <OutlinedGroup legend="Preset">
+                <FieldNote
+                  error={errors.preset}
+                  hint={input.presets.length === 0 ? 'You have no saved timers yet.' : undefined}
+                />
+                {input.presets.length === 0 ? (
+                  <ActionButton
+                    label="Create a timer"
+                    icon="plus"
+                    tone="outlined"
+                    onPress={onCreatePreset}
+                  />
+                ) : (
+                  <PresetPicker
+                    presets={input.presets}
+                    hourMode={widget.hourMode}
+                    selectedId={widget.plan?.presetId ?? null}
+                    onChange={(presetId) => updateDraft({ presetId })}
+                  />
+                )}
+              </OutlinedGroup>
+            ) : (
+              <OutlinedGroup legend="Planet">
+                <PlanetPicker
+                  value={widget.planet}
+                  onChange={(planet) => updateDraft({ planet })}
+                />
+                {widget.kind === 'dial' && (
+                  <FieldNote hint="The dial follows the longitude you set for this world on the Clock." />
+                )}
+              </OutlinedGroup>
+            )}
             {widget.kind !== 'orbit' && (
               <OutlinedGroup legend="Hour mode">
                 <HourModeControl
@@ -61,40 +91,13 @@ export function WidgetForm({ onCreatePreset, ...input }: Props): ReactElement {
           </>
         }
       >
+        <LiveTicker>
+          <WidgetPreview widget={widget} />
+        </LiveTicker>
         <OutlinedGroup legend="Kind">
           <KindPicker value={widget.kind} onChange={editor.setKind} />
           <FieldNote error={errors.kind} />
         </OutlinedGroup>
-        {widget.kind === 'timer' ? (
-          <OutlinedGroup legend="Preset">
-            <FieldNote
-              error={errors.preset}
-              hint={input.presets.length === 0 ? 'You have no saved timers yet.' : undefined}
-            />
-            {input.presets.length === 0 ? (
-              <ActionButton
-                label="Create a timer"
-                icon="plus"
-                tone="outlined"
-                onPress={onCreatePreset}
-              />
-            ) : (
-              <PresetPicker
-                presets={input.presets}
-                hourMode={widget.hourMode}
-                selectedId={widget.plan?.presetId ?? null}
-                onChange={(presetId) => updateDraft({ presetId })}
-              />
-            )}
-          </OutlinedGroup>
-        ) : (
-          <OutlinedGroup legend="Planet">
-            <PlanetPicker value={widget.planet} onChange={(planet) => updateDraft({ planet })} />
-            {widget.kind === 'dial' && (
-              <FieldNote hint="The dial follows the longitude you set for this world on the Clock." />
-            )}
-          </OutlinedGroup>
-        )}
       </FormPage>
       {unconfirmedPlan && (
         <ConfirmDialog
