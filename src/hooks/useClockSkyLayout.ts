@@ -7,7 +7,7 @@ const MIN_DIAL_PT = 180;
 const MIN_COMPACT_DIAL_PT = 110;
 const TIME_AND_PANEL_HEIGHT_PT = 272;
 const SIDE_LABELS_PT = 100;
-const PHONE_DIAL_HEIGHT_RATIO = 0.315;
+const PHONE_DIAL_HEIGHT_RATIO = 0.3;
 
 interface ClockSkyLayout {
   widthPt: number;
@@ -15,23 +15,27 @@ interface ClockSkyLayout {
   dialSizePt: number;
 }
 
-function computeDialSizePt(sky: SkySize, availableHeightPt: number, isPanelOpen: boolean): number {
-  const preferredPt = sky.isWide
-    ? availableHeightPt - 2 * SPACE.gutter
-    : sky.heightPt * PHONE_DIAL_HEIGHT_RATIO;
-  const sizePt = Math.max(MIN_DIAL_PT, Math.min(preferredPt, sky.widthPt - SIDE_LABELS_PT));
-  if (sky.isWide || !isPanelOpen) return Math.round(sizePt);
-
-  // On a short phone the dial shrinks, so that the time stays visible above the panel.
-  const maxSizePt = availableHeightPt - TIME_AND_PANEL_HEIGHT_PT;
-  return Math.round(Math.max(MIN_COMPACT_DIAL_PT, Math.min(sizePt, maxSizePt)));
+function computeDialHeightPt(
+  sky: SkySize,
+  availableHeightPt: number,
+  isPanelOpen: boolean,
+): number {
+  if (sky.isWide) return availableHeightPt - sky.marginPt;
+  const preferredPt = Math.max(MIN_DIAL_PT, sky.heightPt * PHONE_DIAL_HEIGHT_RATIO);
+  if (!isPanelOpen) return preferredPt;
+  // On a small phone the dial shrinks, so that the time stays visible above the panel.
+  return Math.min(preferredPt, availableHeightPt - TIME_AND_PANEL_HEIGHT_PT);
 }
 
 export function useClockSkyLayout(): ClockSkyLayout {
   const sky = useSkySize();
   const [isPanelOpen] = useTravelPanelState();
   const reservedHeightPt = computeStripLayout(sky.widthPt).heightPt + 2 * DIAL_MARGIN_PT;
-  const dialSizePt = computeDialSizePt(sky, sky.heightPt - reservedHeightPt, isPanelOpen);
+  const maxDialSizePt = Math.min(
+    computeDialHeightPt(sky, sky.heightPt - reservedHeightPt, isPanelOpen),
+    sky.widthPt - SIDE_LABELS_PT,
+  );
+  const dialSizePt = Math.floor(Math.max(MIN_COMPACT_DIAL_PT, maxDialSizePt));
   const heightPt = reservedHeightPt + dialSizePt + 2 * SPACE.tight;
   return { widthPt: sky.widthPt, heightPt, dialSizePt };
 }

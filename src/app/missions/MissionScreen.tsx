@@ -11,7 +11,8 @@ export function MissionScreen({ route, navigation }: ScreenProps<'Mission'>): Re
 
   function showOnClock({ planet, longitudeDeg }: Mission): void {
     changeSettings({ selectedPlanet: planet, longitudesDeg: { [planet]: longitudeDeg } });
-    navigation.popTo('Clock');
+    // The empty params make `SkyPage` scroll to the top. A `planet` would also end time travel.
+    navigation.popTo('Clock', {});
   }
 
   return (

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { planetName, type PlanetId } from '@/astronomy';
+import { SPACE } from '@/constants/layout';
 import { formatLongitude } from '@/format/longitude';
 import { useLongitudeEntry } from '@/hooks/useLongitudeEntry';
 import { PLACES } from '@/models/places';
@@ -25,6 +27,7 @@ export function LongitudeControl({ planet }: { planet: PlanetId }): ReactElement
         onSubmitEditing={entry.commit}
         onBlur={entry.commit}
         returnKeyType="done"
+        style={styles.field}
         before={<StepButton icon="minus" label="One degree west" onStep={() => entry.step(-1)} />}
         after={
           <>
@@ -68,3 +71,8 @@ export function LongitudeControl({ planet }: { planet: PlanetId }): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The raised label already separates the field from the control above it.
+  field: { marginTop: -SPACE.tight },
+});

@@ -13,7 +13,7 @@ import { FieldNote } from './FieldNote';
 const MAX_FONT_SCALE = 1.5;
 const LABEL_LINE_HEIGHT_PT = 16;
 /** Fits "137.42° E". When large text needs more, the buttons wrap onto their own line. */
-const MIN_INPUT_WIDTH_PT = 110;
+const MIN_INPUT_WIDTH_PT = 104;
 
 interface Props extends Omit<ComponentProps<typeof TextInput>, 'error' | 'label' | 'style'> {
   label: string;

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { COLUMN_MAX_WIDTH_PT, SPACE } from '@/constants/layout';
+import { COLUMN_MAX_WIDTH_PT, PAGE_MAX_WIDTH_PT, SPACE } from '@/constants/layout';
 import type { FormExit } from '@/hooks/useFormExit';
+import { useIsWide } from '@/hooks/useIsWide';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { Banner } from './Banner';
 import { ButtonRow } from './ButtonRow';
@@ -12,15 +13,25 @@ import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 interface Props extends PageProps, ScrollBodyProps {
   exit: FormExit;
   onSave: () => void;
-  /** Rendered above the buttons, so it stays visible while the keyboard is open. */
+  /** Rendered in the footer, so it stays visible while the keyboard is open. */
   preview?: ReactNode;
 }
 
-export function FormFooter({ children }: { children: ReactNode }): ReactElement {
+interface FooterProps {
+  /** Above `children`, or beside them in the wide layout. */
+  status?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormFooter({ status, children }: FooterProps): ReactElement {
+  const isRow = useIsWide() && Boolean(status);
   return (
     <>
       <Divider />
-      <View style={styles.footer}>{children}</View>
+      <View style={[styles.footer, isRow && styles.footerRow]}>
+        {status ? <View style={isRow && styles.half}>{status}</View> : null}
+        <View style={isRow && styles.half}>{children}</View>
+      </View>
     </>
   );
 }
@@ -30,8 +41,9 @@ export function FormPage({ title, actions, exit, onSave, preview, ...body }: Pro
   return (
     <Page title={title} actions={actions}>
       <ScrollBody {...body} />
-      <FormFooter>
-        {exit.failure === null ? preview : <Banner tone="error" message={exit.failure} />}
+      <FormFooter
+        status={exit.failure === null ? preview : <Banner tone="error" message={exit.failure} />}
+      >
         <ButtonRow
           buttons={[
             { label: 'Cancel', tone: 'outlined', onPress: exit.cancel },
@@ -61,6 +73,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACE.gap,
     paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.wideGap,
+    paddingVertical: SPACE.gap,
   },
+  footerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: PAGE_MAX_WIDTH_PT,
+    gap: SPACE.section,
+  },
+  half: { flex: 1 },
 });

@@ -17,6 +17,7 @@ export function PageHeading({ heading, subtitle }: PageHeadingProps): ReactEleme
         role="heading"
         aria-level={2}
         variant="headlineMedium"
+        maxFontSizeMultiplier={1.25}
         style={{ color: colors.primary }}
       >
         {heading}

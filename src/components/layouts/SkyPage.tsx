@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRoute, useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN_MAX_WIDTH_PT, PAGE_MAX_WIDTH_PT, RADIUS, SPACE } from '@/constants/layout';
 import { useSkySize } from '@/hooks/useSkySize';
@@ -14,21 +15,35 @@ interface Props extends PageProps {
 
 /** The sky above the readings, or beside them on a wide screen. */
 export function SkyPage({ sky, footer, children, ...page }: Props): ReactElement {
-  const { isWide, widthPt, heightPt } = useSkySize();
+  const { isWide, widthPt, heightPt, marginPt } = useSkySize();
+  const wideColumnStyle = [styles.wideColumn, { paddingVertical: marginPt }];
+  const scrollRef = useRef<ScrollView>(null);
+  const { params } = useRoute();
+
+  useScrollToTop(scrollRef);
+  // Navigating here with `params` changes the page's subject, which is shown at the top.
+  useEffect(() => {
+    if (params) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [params]);
+
   return (
     <Page {...page}>
       <View style={[styles.fill, isWide && styles.wideRow]}>
         {isWide && (
           <View style={{ width: widthPt }}>
-            <ScrollView contentContainerStyle={styles.wideSkyContent}>
+            <ScrollView contentContainerStyle={wideColumnStyle}>
               <Sky style={[styles.wideSky, { minHeight: heightPt }]}>{sky}</Sky>
             </ScrollView>
           </View>
         )}
         <View style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {!isWide && <Sky>{sky}</Sky>}
-            <View style={isWide ? styles.wideReadings : styles.readings}>{children}</View>
+            <View style={isWide ? wideColumnStyle : styles.readings}>{children}</View>
           </ScrollView>
           {footer}
         </View>
@@ -47,7 +62,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACE.gap,
     paddingHorizontal: SPACE.gutter,
-    paddingVertical: 10,
+    paddingVertical: SPACE.gap,
   },
   wideRow: {
     flexDirection: 'row',
@@ -57,13 +72,6 @@ const styles = StyleSheet.create({
     gap: SPACE.section,
     paddingHorizontal: SPACE.section,
   },
-  wideSkyContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.section },
+  wideColumn: { flexGrow: 1, justifyContent: 'center', gap: SPACE.wideGap },
   wideSky: { borderRadius: RADIUS.panel },
-  wideReadings: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACE.wideGap,
-    paddingTop: SPACE.section,
-    paddingBottom: SPACE.wideGap,
-  },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
 import { ActionButton, type ActionButtonProps } from '../controls/ActionButton';
 import { MutedText } from '../controls/MutedText';
 import { Sky } from '../sky/Sky';
@@ -15,14 +16,17 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ picture, title, message, action }: EmptyStateProps): ReactElement {
+  const isShort = useIsShort();
   return (
-    <View style={styles.empty}>
+    <View style={[styles.empty, isShort && styles.emptyRow]}>
       <Sky style={styles.porthole}>{picture}</Sky>
-      <Text variant="titleLarge" style={styles.title}>
-        {title}
-      </Text>
-      <MutedText style={styles.message}>{message}</MutedText>
-      <ActionButton {...action} style={styles.action} />
+      <View style={styles.textColumn}>
+        <Text variant="titleLarge" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
+        <MutedText style={styles.message}>{message}</MutedText>
+        <ActionButton {...action} style={styles.action} />
+      </View>
     </View>
   );
 }
@@ -30,12 +34,16 @@ export function EmptyState({ picture, title, message, action }: EmptyStateProps)
 const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 420,
-    gap: SPACE.gap,
+    gap: 20,
     paddingVertical: SPACE.section,
   },
+  emptyRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingVertical: 0,
+  },
+  textColumn: { alignItems: 'center', maxWidth: '100%', gap: SPACE.gap },
   porthole: {
     width: 168,
     height: 168,

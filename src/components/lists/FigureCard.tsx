@@ -71,7 +71,9 @@ export function FigureCard({
         <View style={layout.content}>
           <View style={layout.lead}>{lead}</View>
           <View style={[layout.text, { borderColor: colors.outlineVariant }]}>
-            <Text variant="titleMedium">{title}</Text>
+            <Text variant="titleMedium" maxFontSizeMultiplier={1.7}>
+              {title}
+            </Text>
             {children}
           </View>
         </View>

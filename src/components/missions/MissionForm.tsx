@@ -79,8 +79,9 @@ export function MissionForm({ mission }: { mission?: Mission }): ReactElement {
         preview={<FormPreview />}
         secondColumn={
           <>
-            <OutlinedGroup legend="Planet">
-              <PlanetField />
+            <OutlinedGroup legend="Landing">
+              <EpochField />
+              <LandingLongitudeField />
             </OutlinedGroup>
             <OutlinedGroup legend="Sol numbering">
               <SolStartField />
@@ -93,8 +94,7 @@ export function MissionForm({ mission }: { mission?: Mission }): ReactElement {
         </OutlinedGroup>
         <OutlinedGroup legend="Mission">
           <NameField />
-          <EpochField />
-          <LandingLongitudeField />
+          <PlanetField />
         </OutlinedGroup>
       </FormPage>
     </FormProvider>

@@ -16,11 +16,21 @@ export function MissionReadout({ mission }: { mission: Mission }): ReactElement 
 
   return (
     <View>
-      <Text role="heading" aria-level={2} variant="titleLarge" style={styles.centered}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="titleLarge"
+        maxFontSizeMultiplier={1.4}
+        style={styles.centered}
+      >
         {mission.name}
       </Text>
       <BigTime testID="mission-sol" digits={status} />
-      <Text variant="titleLarge" style={[styles.centered, { color: colors.primary }]}>
+      <Text
+        variant="titleLarge"
+        maxFontSizeMultiplier={1.4}
+        style={[styles.centered, { color: colors.primary }]}
+      >
         {time} mission time
       </Text>
       <MutedText style={styles.centered}>{describeClock(missionClock(mission))}</MutedText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { planetName } from '@/astronomy';
 import { SKY } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import { formatSite } from '@/format/mission';
@@ -18,7 +19,7 @@ const GLOBE_HEIGHT_RATIO = { phone: 0.28, wide: 0.7 };
 function SiteCaption({ mission, clock }: { mission: Mission; clock: ChosenClock }): ReactElement {
   const { trueHours } = useSolarReading(clock);
   return (
-    <Text variant="bodyMedium" style={styles.caption}>
+    <Text variant="bodyMedium" maxFontSizeMultiplier={1.5} style={styles.caption}>
       {partOfDay(trueHours)} on {formatSite(mission)}
     </Text>
   );
@@ -37,7 +38,12 @@ export function MissionSky({ mission }: { mission: Mission }): ReactElement {
 
   return (
     <View style={styles.container}>
-      <View style={{ width: sizePt, height: sizePt }}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${planetName(mission.planet)} as the Sun lights it, centred on the landing site`}
+        style={{ width: sizePt, height: sizePt }}
+      >
         <LitGlobe clock={clock} />
       </View>
       <SiteCaption mission={mission} clock={clock} />

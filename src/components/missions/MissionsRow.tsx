@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACE.gap,
+    paddingVertical: 6,
     paddingRight: SPACE.gap,
     borderRadius: RADIUS.card,
   },

@@ -34,10 +34,10 @@ export function ConfirmDialog({
         { label: confirmLabel, tone: isDestructive ? 'danger' : 'filled', onPress: onConfirm },
       ]}
     >
+      {keyValue && <KeyValue {...keyValue} />}
       <MutedText variant="bodyLarge" style={styles.message}>
         {message}
       </MutedText>
-      {keyValue && <KeyValue {...keyValue} />}
     </Dialog>
   );
 }

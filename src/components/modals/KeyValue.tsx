@@ -4,6 +4,9 @@ import { Text, useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { MutedText } from '../controls/MutedText';
 
+/** A longer value, such as a mission's name, uses smaller type so that its words stay whole. */
+const MAX_HEADLINE_LENGTH = 18;
+
 export interface KeyValueProps {
   value: string;
   caption?: string;
@@ -15,8 +18,8 @@ export function KeyValue({ value, caption }: KeyValueProps): ReactElement {
   return (
     <View style={[styles.box, { borderColor: colors.primary }]}>
       <Text
-        variant="headlineMedium"
-        maxFontSizeMultiplier={1.3}
+        variant={value.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineMedium'}
+        maxFontSizeMultiplier={1.15}
         style={[styles.words, { color: colors.primary }]}
       >
         {value}

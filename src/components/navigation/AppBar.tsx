@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BRAND } from '@/constants/colors';
-import { APP_BAR_HEIGHT_PT, PAGE_MAX_WIDTH_PT, SPACE } from '@/constants/layout';
+import {
+  APP_BAR_HEIGHT_PT,
+  COMPACT_BAR_HEIGHT_PT,
+  PAGE_MAX_WIDTH_PT,
+  SPACE,
+} from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
 import { RoundButton } from '../controls/RoundButton';
 
 export interface AppBarProps {
@@ -29,6 +35,7 @@ export function StandaloneAppBar({
   onBack,
 }: AppBarProps & { onBack?: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
+  const minHeight = useIsShort() ? COMPACT_BAR_HEIGHT_PT : APP_BAR_HEIGHT_PT;
 
   return (
     <View
@@ -38,7 +45,7 @@ export function StandaloneAppBar({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, { minHeight }]}>
         {onBack && <RoundButton icon="arrow-left" label="Back" tone="onDark" onPress={onBack} />}
         <Text
           role="heading"
@@ -63,7 +70,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: PAGE_MAX_WIDTH_PT,
-    minHeight: APP_BAR_HEIGHT_PT,
     paddingHorizontal: SPACE.tight,
   },
   title: { flex: 1, color: BRAND.onFill, paddingHorizontal: SPACE.wideGap },

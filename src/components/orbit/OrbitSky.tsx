@@ -1,36 +1,22 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { isGiant, planetName, type PlanetId } from '@/astronomy';
 import { SKY } from '@/constants/colors';
 import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
 import type { OrbitScale } from '@/drawing/orbit';
-import { computeDiagramMetrics, type DiagramMetrics } from '@/drawing/orbitScene';
-import { computeStripLayout } from '@/drawing/strip';
+import { useOrbitSkyLayout } from '@/hooks/useOrbitSkyLayout';
 import { useSelectedPlanet } from '@/hooks/useSelectedPlanet';
-import { useSkySize } from '@/hooks/useSkySize';
 import { Icon } from '../controls/Icon';
 import { PlanetStrip } from '../sky/PlanetStrip';
 import { PlanetSwipeArea } from '../sky/PlanetSwipeArea';
 import { OrbitDiagram } from './OrbitDiagram';
 import { ScaleBars } from './ScaleBars';
 
-const MIN_DIAGRAM_HEIGHT_PT = 230;
-const PHONE_HEIGHT_FRACTION = 0.46;
 const SCALE_NAMES: Record<OrbitScale, string> = { true: 'True scale', compressed: 'Compressed' };
 
 function PlanetName({ planet }: { planet: PlanetId }): string {
   return planetName(planet);
-}
-
-function useDiagramMetrics(): DiagramMetrics {
-  const { isWide, widthPt, heightPt } = useSkySize();
-  return useMemo(() => {
-    const availablePt = isWide
-      ? heightPt - computeStripLayout(widthPt).heightPt - TOUCH_TARGET_PT
-      : Math.min(widthPt, heightPt * PHONE_HEIGHT_FRACTION);
-    return computeDiagramMetrics(widthPt, Math.floor(Math.max(MIN_DIAGRAM_HEIGHT_PT, availablePt)));
-  }, [isWide, widthPt, heightPt]);
 }
 
 interface ScaleToggleProps {
@@ -59,16 +45,11 @@ function ScaleToggle({ scale, onChange }: ScaleToggleProps): ReactElement {
 export function OrbitSky({ planet }: { planet: PlanetId }): ReactElement {
   const [, selectPlanet] = useSelectedPlanet();
   const [giantScale, setGiantScale] = useState<OrbitScale>('compressed');
-  const metrics = useDiagramMetrics();
+  const { widthPt, metrics, hasLegendColumn } = useOrbitSkyLayout();
 
   return (
     <>
-      <PlanetStrip
-        selected={planet}
-        onSelect={selectPlanet}
-        widthPt={metrics.widthPt}
-        Caption={PlanetName}
-      >
+      <PlanetStrip selected={planet} onSelect={selectPlanet} widthPt={widthPt} Caption={PlanetName}>
         {(position) => (
           <PlanetSwipeArea>
             <OrbitDiagram
@@ -80,7 +61,7 @@ export function OrbitSky({ planet }: { planet: PlanetId }): ReactElement {
           </PlanetSwipeArea>
         )}
       </PlanetStrip>
-      <View style={styles.legend}>
+      <View style={hasLegendColumn ? styles.legendColumn : styles.legendRow}>
         <ScaleBars planet={planet} giantScale={giantScale} radiusPt={metrics.radiusPt} />
         {isGiant(planet) ? (
           <ScaleToggle scale={giantScale} onChange={setGiantScale} />
@@ -95,12 +76,18 @@ export function OrbitSky({ planet }: { planet: PlanetId }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: {
+  legendRow: {
     height: TOUCH_TARGET_PT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.gutter,
+  },
+  legendColumn: {
+    position: 'absolute',
+    right: SPACE.gutter,
+    bottom: SPACE.gap,
+    alignItems: 'flex-end',
   },
   scaleName: { color: SKY.label },
   toggle: { height: TOUCH_TARGET_PT, justifyContent: 'center', borderRadius: RADIUS.pill },

@@ -4,7 +4,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useTravelPanelState } from '@/contexts/timeTravel';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useSkySize } from '@/hooks/useSkySize';
 import type { TimeCycle } from '@/models/timeCycle';
 import { Scrubber } from './Scrubber';
 import { TimeStepper } from './TimeStepper';
@@ -13,7 +13,7 @@ import { TravelStatus } from './TravelStatus';
 /** A `SkyPage` footer. It renders nothing while closed; Android's back button closes it. */
 export function TimeTravelPanel({ cycle }: { cycle: TimeCycle }): ReactElement | null {
   const { colors } = useTheme();
-  const isWide = useIsWide();
+  const { isWide, marginPt } = useSkySize();
   const [isOpen, setIsOpen] = useTravelPanelState();
 
   useFocusEffect(
@@ -34,7 +34,7 @@ export function TimeTravelPanel({ cycle }: { cycle: TimeCycle }): ReactElement |
       aria-label="Time travel controls"
       style={[
         styles.panel,
-        isWide ? styles.card : styles.sheet,
+        isWide ? [styles.card, { marginBottom: marginPt }] : styles.sheet,
         { backgroundColor: colors.surfaceVariant, borderColor: colors.outlineVariant },
       ]}
     >
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  card: { marginBottom: SPACE.section, borderWidth: 1, borderRadius: RADIUS.panel },
+  card: { borderWidth: 1, borderRadius: RADIUS.panel },
   steppers: { flexDirection: 'row', gap: SPACE.gap, marginTop: 6 },
 });

@@ -53,7 +53,7 @@ function RemainingTimes({ session }: Props): ReactElement {
 export function Countdown({ session }: Props): ReactElement {
   return (
     <View role="timer">
-      <MutedText style={styles.centred}>
+      <MutedText maxFontSizeMultiplier={1.5} style={styles.centred}>
         {planetName(session.planet)} minutes left, of {session.planetMinutes}
         {session.planet !== 'earth' && ` (${formatEarthEquivalent(session)})`}
       </MutedText>

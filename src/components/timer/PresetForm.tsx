@@ -9,6 +9,7 @@ import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { parsePlanetMinutes } from '@/format/planetMinutes';
 import { useFormExit } from '@/hooks/useFormExit';
+import { useIsLargeWindow } from '@/hooks/useIsLargeWindow';
 import { START_FAILURE_MESSAGE, useSessionActions } from '@/hooks/useSessionActions';
 import { useStartConfirmation } from '@/hooks/useStartConfirmation';
 import { planetField } from '@/models/fields';
@@ -23,6 +24,7 @@ import { OutlinedGroup } from '../layouts/OutlinedGroup';
 import { DeletePresetButton } from './DeletePresetButton';
 import { LengthField } from './LengthField';
 import { LengthPreview } from './LengthPreview';
+import { PresetSky } from './PresetSky';
 import { StartDialog } from './StartDialog';
 
 const DEFAULT_EARTH_MINUTES = 25;
@@ -36,9 +38,15 @@ const formSchema = z.object({
 type FormInput = z.input<typeof formSchema>;
 type FormOutput = z.output<typeof formSchema>;
 
-/** Edits `preset`, or creates a preset if it is undefined. */
-export function PresetForm({ preset }: { preset?: Preset }): ReactElement {
+interface Props {
+  /** Undefined creates a preset. */
+  preset?: Preset;
+  canStartUnsaved?: boolean;
+}
+
+export function PresetForm({ preset, canStartUnsaved = true }: Props): ReactElement {
   const { presets, device } = useServices();
+  const isLargeWindow = useIsLargeWindow();
   const hourMode = useSettings((settings) => settings.hourMode);
   const selectedPlanet = useSettings((settings) => settings.selectedPlanet);
   const getDefaultMinutes = (planet: PlanetId): number =>
@@ -91,6 +99,12 @@ export function PresetForm({ preset }: { preset?: Preset }): ReactElement {
     requestStart({ ...fields, hourMode, presetId: null });
   }
 
+  const planetGroup = (
+    <OutlinedGroup legend="Planet">
+      <PlanetPicker value={planet.field.value} onChange={selectPlanet} />
+    </OutlinedGroup>
+  );
+
   return (
     <>
       <FormPage
@@ -99,33 +113,42 @@ export function PresetForm({ preset }: { preset?: Preset }): ReactElement {
         exit={exit}
         onSave={() => void handleSubmit(savePreset)()}
         preview={<LengthPreview {...lengthInput} />}
+        secondColumn={
+          <>
+            {isLargeWindow && planetGroup}
+            <OutlinedGroup legend="Length">
+              <LengthField
+                {...lengthInput}
+                error={minutes.fieldState.error?.message}
+                onChangeText={changeMinutes}
+              />
+            </OutlinedGroup>
+            <TextField
+              testID="preset-label"
+              label="Label (optional)"
+              value={label.field.value}
+              error={label.fieldState.error?.message}
+              onChangeText={(text) => label.field.onChange(text)}
+              returnKeyType="done"
+            />
+            {canStartUnsaved && (
+              <ActionButton
+                testID="session-start"
+                label="Start without saving"
+                icon="play"
+                tone="text"
+                disabled={exit.isBusy}
+                onPress={() => void handleSubmit(startUnsaved)()}
+              />
+            )}
+          </>
+        }
       >
-        <OutlinedGroup legend="Planet">
-          <PlanetPicker value={planet.field.value} onChange={selectPlanet} />
-        </OutlinedGroup>
-        <OutlinedGroup legend="Length">
-          <LengthField
-            {...lengthInput}
-            error={minutes.fieldState.error?.message}
-            onChangeText={changeMinutes}
-          />
-        </OutlinedGroup>
-        <TextField
-          testID="preset-label"
-          label="Label (optional)"
-          value={label.field.value}
-          error={label.fieldState.error?.message}
-          onChangeText={(text) => label.field.onChange(text)}
-          returnKeyType="done"
-        />
-        <ActionButton
-          testID="session-start"
-          label="Start without saving"
-          icon="play"
-          tone="text"
-          disabled={exit.isBusy}
-          onPress={() => void handleSubmit(startUnsaved)()}
-        />
+        {isLargeWindow ? (
+          <PresetSky planet={planet.field.value} minutesText={minutes.field.value} />
+        ) : (
+          planetGroup
+        )}
       </FormPage>
       {confirmation && <StartDialog {...confirmation} />}
     </>

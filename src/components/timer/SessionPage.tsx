@@ -36,7 +36,7 @@ export function SessionPage({ session, onOpenPresets }: Props): ReactElement {
     [session],
   );
 
-  const { isWide, heightPt } = useSkySize();
+  const { isWide, heightPt, marginPt } = useSkySize();
   const bannerHeightPt = warning ? BANNER_HEIGHT_PT : 0;
   const isCompact = isWide || heightPt - bannerHeightPt < COMPACT_BELOW_HEIGHT_PT;
   const controlsHeightPt = isCompact ? COMPACT_CONTROLS_HEIGHT_PT : CONTROLS_HEIGHT_PT;
@@ -55,7 +55,7 @@ export function SessionPage({ session, onOpenPresets }: Props): ReactElement {
         sky={<SessionSky session={session} reservedHeightPt={controlsHeightPt + bannerHeightPt} />}
       >
         {warning && <Banner testID="session-banner" {...warning} />}
-        <View style={styles.controls}>
+        <View style={isWide ? { gap: marginPt } : styles.controls}>
           <Countdown session={session} />
           <SessionButtons session={session} isCompact={isCompact} />
           {isWide && session.planet !== 'earth' && <PulseFacts session={session} />}

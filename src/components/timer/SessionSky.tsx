@@ -51,9 +51,9 @@ interface Props {
 
 export function SessionSky({ session, reservedHeightPt }: Props): ReactElement {
   const scrim = useMemo(() => drawCaptionScrim(), []);
-  const { isWide, widthPt, heightPt } = useSkySize();
+  const { isWide, widthPt, heightPt, marginPt } = useSkySize();
   const contentWidthPt = isWide ? widthPt * WIDE_CONTENT_FRACTION : widthPt - 2 * SPACE.section;
-  const contentHeightPt = isWide ? heightPt * WIDE_CONTENT_FRACTION : heightPt - reservedHeightPt;
+  const contentHeightPt = heightPt - (isWide ? 2 * marginPt : reservedHeightPt);
   const maxRingPt = Math.min(contentWidthPt, contentHeightPt - PULSE_SECTION_HEIGHT_PT);
 
   return (

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { planetName, type PlanetId } from '@/astronomy';
+import { RADIUS, SPACE } from '@/constants/layout';
+import { parsePlanetMinutes } from '@/format/planetMinutes';
+import { Sky } from '../sky/Sky';
+import { ProgressArc, ProgressRing } from './ProgressRing';
+
+const RING_SIZE_PT = 420;
+
+interface Props {
+  planet: PlanetId;
+  minutesText: string;
+}
+
+/** Previews the full ring that a session of the form's values would start with. */
+export function PresetSky({ planet, minutesText }: Props): ReactElement {
+  const parsed = parsePlanetMinutes(minutesText);
+  const planetMinutes = parsed.ok ? parsed.value : 1;
+  return (
+    <Sky style={styles.sky}>
+      <View accessible role="img" aria-label={`${planetName(planet)} inside the timer’s ring`}>
+        <ProgressRing length={{ planet, planetMinutes }} sizePt={RING_SIZE_PT}>
+          <ProgressArc planetMinutes={planetMinutes} sweepDeg={360} />
+        </ProgressRing>
+      </View>
+    </Sky>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: {
+    flexGrow: 1,
+    minHeight: 540,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: SPACE.gap,
+    borderRadius: RADIUS.panel,
+  },
+});
