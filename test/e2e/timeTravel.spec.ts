@@ -1,9 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, openAt, openTab, shown, test } from './fixtures';
+import { expect, getButton, openAt, openTab, shown, test } from './fixtures';
 
 const NOW_UTC = '2020-09-01T12:00:00Z';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openPanel(page, route = '/clock') {
   await openAt(page, route, NOW_UTC);
