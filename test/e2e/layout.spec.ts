@@ -67,9 +67,15 @@ test.describe('at 844×390', () => {
     await expect(page.getByRole('img', { name: /orbit/i })).toBeInViewport(ENTIRELY);
     await expect(page.getByText('True scale')).toBeInViewport(ENTIRELY);
   });
+});
 
-  test('the add button of an empty list is in view', async ({ page }) => {
+for (const [width, height] of [
+  [320, 568],
+  [844, 390],
+]) {
+  test(`the add button of an empty list is in view at ${width}×${height}`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
     await openAt(page, '/missions', START_UTC);
     await expect(shown(page, 'mission-add')).toBeInViewport(ENTIRELY);
   });
-});
+}

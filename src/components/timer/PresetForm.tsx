@@ -9,7 +9,8 @@ import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { parsePlanetMinutes } from '@/format/planetMinutes';
 import { useFormExit } from '@/hooks/useFormExit';
-import { useIsLargeWindow } from '@/hooks/useIsLargeWindow';
+import { useIsShort } from '@/hooks/useIsShort';
+import { useIsWide } from '@/hooks/useIsWide';
 import { START_FAILURE_MESSAGE, useSessionActions } from '@/hooks/useSessionActions';
 import { useStartConfirmation } from '@/hooks/useStartConfirmation';
 import { planetField } from '@/models/fields';
@@ -46,7 +47,8 @@ interface Props {
 
 export function PresetForm({ preset, canStartUnsaved = true }: Props): ReactElement {
   const { presets, device } = useServices();
-  const isLargeWindow = useIsLargeWindow();
+  const isShort = useIsShort();
+  const hasSkyColumn = useIsWide() && !isShort;
   const hourMode = useSettings((settings) => settings.hourMode);
   const selectedPlanet = useSettings((settings) => settings.selectedPlanet);
   const getDefaultMinutes = (planet: PlanetId): number =>
@@ -115,7 +117,7 @@ export function PresetForm({ preset, canStartUnsaved = true }: Props): ReactElem
         preview={<LengthPreview {...lengthInput} />}
         secondColumn={
           <>
-            {isLargeWindow && planetGroup}
+            {hasSkyColumn && planetGroup}
             <OutlinedGroup legend="Length">
               <LengthField
                 {...lengthInput}
@@ -144,7 +146,7 @@ export function PresetForm({ preset, canStartUnsaved = true }: Props): ReactElem
           </>
         }
       >
-        {isLargeWindow ? (
+        {hasSkyColumn ? (
           <PresetSky planet={planet.field.value} minutesText={minutes.field.value} />
         ) : (
           planetGroup
