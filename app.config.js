@@ -15,8 +15,11 @@ module.exports = ({ config }) => ({
       { image: './assets/identity/splash.png', imageWidth: 180, backgroundColor: '#050B1C' },
     ],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
-    // Mods run in reverse order, so this must precede the plugin that adds the entitlement.
+    './plugins/withoutIosBackup',
+    './plugins/withLatestIntent',
+    // Mods run in reverse order, so these two precede the plugins whose output they change.
     './plugins/withoutPushEntitlement',
+    './plugins/withWidgetConfigurationActivity',
     ['expo-widgets', iosWidgetOptions],
     ['react-native-android-widget', androidWidgetOptions],
     [

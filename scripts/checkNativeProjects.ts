@@ -103,6 +103,17 @@ describe('iOS project', () => {
     assert.doesNotMatch(readProjectFile(APP_ENTITLEMENTS), /aps-environment/);
   });
 
+  test('may deliver time-sensitive notifications', () => {
+    assert.match(readProjectFile(APP_ENTITLEMENTS), /time-sensitive<\/key>\s*<true\/>/);
+  });
+
+  test('excludes the database and the app group from backups at launch', () => {
+    assert.match(
+      readProjectFile('ios/Othernoon/AppDelegate.swift'),
+      /didFinishLaunching.+"SQLite".+"group\.app\.othernoon".+isExcludedFromBackup = true/s,
+    );
+  });
+
   test('builds the app and the extension for iOS 17.0', () => {
     const deploymentTargets = readProjectFile(XCODE_PROJECT)
       .split('isa = XCBuildConfiguration;')
@@ -138,6 +149,27 @@ describe('Android project', () => {
       assertFileExists(`${ANDROID_MAIN}/res/drawable/${resourceName}_preview.png`);
     });
   }
+
+  test('keeps a link that arrives before JavaScript has started', () => {
+    assert.match(
+      readProjectFile(`${ANDROID_MAIN}/java/app/othernoon/MainActivity.kt`),
+      /fun onNewIntent\(.+\) \{\s*setIntent\(intent\)/,
+    );
+  });
+
+  test('finishes the configuration activity on Back', () => {
+    assert.match(
+      readProjectFile(`${ANDROID_MAIN}/java/app/othernoon/WidgetConfigurationActivity.java`),
+      /onBackPressed\(\) \{\s*finish\(\);/,
+    );
+  });
+
+  test('does not recreate the configuration activity on rotation', () => {
+    assert.match(
+      readProjectFile(MAIN_MANIFEST),
+      /"\.WidgetConfigurationActivity"[^>]*android:configChanges="[^"]*orientation\|screenSize/,
+    );
+  });
 
   test('bundles the widget fonts', () => {
     for (const fontName of ['Nunito_400Regular', 'Nunito_700Bold', 'icons']) {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { WidgetConfigurationScreenProps } from 'react-native-android-widget';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -14,8 +14,8 @@ interface Props extends Pick<WidgetConfigurationScreenProps, 'widgetInfo' | 'set
 }
 
 /**
- * Opened by the launcher in an activity of its own. It has no navigator, because that activity
- * restores its fragments after a rotation, which crashes react-native-screens.
+ * Hosted by plugins/WidgetConfigurationActivity.java, which handles the system back button. It has
+ * no navigator, because that activity restores its fragments, which crashes react-native-screens.
  */
 export function WidgetConfigurationScreen({
   widgetInfo,
@@ -30,15 +30,6 @@ export function WidgetConfigurationScreen({
   useEffect(() => {
     readSlot(widgetId).then(setStoredSlot, () => setStoredSlot(null));
   }, [widgetId]);
-
-  // The app can be mounted in the same runtime, and its navigator would consume the event.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setResult('cancel');
-      return true;
-    });
-    return () => subscription.remove();
-  }, [setResult]);
 
   async function saveSlot(slot: number): Promise<void> {
     await writeSlot(widgetId, slot);
