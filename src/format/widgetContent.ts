@@ -1,5 +1,6 @@
 // The text and state of a widget. The iOS layouts, the Android layouts and the editor all render it.
 import {
+  isGiant,
   orbitReading,
   planetName,
   solarReading,
@@ -44,6 +45,7 @@ const FINISHED_STATE_DURATION_MS = 60 * MS_PER_MINUTE;
 
 const URL_PREFIX = 'othernoon://';
 const WIDGET_LIST_URL = `${URL_PREFIX}settings/widgets`;
+export const TIMER_URL = `${URL_PREFIX}timer`;
 
 export const WIDGET_KIND_NAMES: Record<WidgetKind, string> = {
   dial: 'Dial',
@@ -90,6 +92,8 @@ export interface OrbitContent extends PlanetContent {
   state: 'orbit';
   /** "1.412 AU", or "You are here" for Earth. */
   distance: string;
+  /** "Compressed scale", or null when the diagram is at true scale. */
+  scaleLabel: string | null;
   details: WidgetDetail[];
   updatedLabel: string;
 }
@@ -161,6 +165,7 @@ function getOrbitContent(
     planet,
     appearance,
     utcMs,
+    scaleLabel: isGiant(planet) ? 'Compressed scale' : null,
     updatedLabel: `As of ${formatLocalTime(utcMs, clock24)}`,
   };
   if (planet === 'earth') {
@@ -200,7 +205,7 @@ export function getActiveTimerContent(
     state: session.state,
     title: sessionTitle(session),
     subtitle: formatPlanetLength(session),
-    url: `${URL_PREFIX}timer`,
+    url: TIMER_URL,
     planet: session.planet,
     appearance,
     utcMs,
@@ -233,7 +238,7 @@ function getTimerContent(
     state: isRecentlyFinished ? 'finished' : 'idle',
     title: isRecentlyFinished ? finishTitle(session.planet) : sessionTitle(plan),
     subtitle: formatPlanetLength(plan),
-    url: `${URL_PREFIX}timer`,
+    url: TIMER_URL,
     planet: plan.planet,
     appearance: snapshot.appearance,
     utcMs,

@@ -3,7 +3,7 @@ import { PLANET_IDS, solarReading, utcMsAtLocalDayCount } from '@/astronomy';
 import { formatClock } from '@/format/clock';
 import { findModifier } from '../../dev/preview/ios/viewNode';
 import { files } from '../standIns/expoFileSystem';
-import { iosState } from '../standIns/expoWidgets';
+import { evaluateStoredLayout, iosState } from '../standIns/expoWidgets';
 import { createIphone, flushPromises } from './iphone';
 import { listButtonLabels, listNodes, listProps, listTexts } from './viewQueries';
 
@@ -193,4 +193,32 @@ describe('planet images', () => {
     await flushPromises();
     expect(files.get('file:///group/ExpoWidgets/mars-large.png')).toBe('file:///bundle/asset');
   });
+});
+
+describe.each(HOME_FAMILIES)('orbit scale, %s', (family) => {
+  test.each([
+    ['mars', false],
+    ['jupiter', true],
+  ])('%s is labelled as compressed: %s', async (planet, isLabelExpected) => {
+    const iphone = await createIphone();
+    await iphone.saveWidgets({ widget: { planet } });
+    const texts = listTexts(iphone.renderWidget('Orbit 1', family));
+    expect(texts.includes('Compressed scale')).toBe(isLabelExpected);
+  });
+});
+
+test.each([
+  ['fullColor', 'opaque gold', /^#FFC857$/],
+  ['accented', 'under 50% opaque', /^#\w{6}[0-7]\w$/],
+])('in %s mode the fill of Start is %s', async (widgetRenderingMode, _name, expectedFill) => {
+  const iphone = await createIphone();
+  await iphone.saveWidgets();
+  const widget = evaluateStoredLayout('TimerWidget', {
+    timestamp: iphone.device.clock(),
+    widgetFamily: 'systemSmall',
+    widgetRenderingMode,
+    configuration: { slot: 'timer_1' },
+  });
+  const [, capsule] = listNodes(listNodes(widget).find(({ type }) => type === 'Button'));
+  expect(findModifier(capsule, 'background').style.color).toMatch(expectedFill);
 });

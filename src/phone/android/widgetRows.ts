@@ -29,11 +29,16 @@ export function getWidgetRows(content: WidgetContent): WidgetRow[] {
         content.state === 'dial'
           ? [content.time.digits, content.time.period].filter(Boolean).join(' ')
           : content.distance;
+      const scaleRows: WidgetRow[] =
+        content.state === 'orbit' && content.scaleLabel
+          ? [{ variant: 'caption', text: content.scaleLabel }]
+          : [];
       return [
         title,
         { variant: 'value', text: value },
         { ...subtitle, isOptional: true },
         ...content.details.map(createDetailRow),
+        ...scaleRows,
         { variant: 'caption', text: content.updatedLabel },
       ];
     }

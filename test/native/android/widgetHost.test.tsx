@@ -117,7 +117,7 @@ describe('a timer for 25 Mars minutes (25:41 on Earth), with no app mounted', ()
     phone.device.advance(10 * MINUTE_MS);
 
     launchApp();
-    fireEvent.press(await screen.findByRole('tab', { name: /Timer/ }));
+    fireEvent.press(await screen.findByRole('button', { name: /Timer/ }));
     expect(await screen.findByTestId('session-earth-remaining')).toHaveTextContent(/15:41/);
     expect(phone.device.notifier.pending()).toHaveLength(1);
   });
@@ -192,4 +192,10 @@ describe('a timer for 25 Mars minutes (25:41 on Earth), with no app mounted', ()
     expect(showToast.mock.lastCall[0]).toMatch(/could not be saved/);
     expect(phone.device.notifier.pending()).toEqual([]);
   });
+});
+
+test('an orbit of Jupiter labels its compressed scale', async () => {
+  phone = await createAndroidPhone();
+  await phone.saveConfig({ kind: 'orbit', planet: 'jupiter' });
+  expect(phone.getTexts(await phone.addWidget('OrbitWidget'))).toContain('Compressed scale');
 });

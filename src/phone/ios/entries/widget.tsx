@@ -10,7 +10,12 @@ import { parseSlotOption, type SlotOption } from '../widgetNames';
 /** The layout of every widget kind: the slot option names the kind. */
 export default function renderWidget(
   props: SharedProps,
-  { configuration, date, widgetFamily }: WidgetEnvironment<{ slot: SlotOption }>,
+  {
+    configuration,
+    date,
+    widgetFamily,
+    widgetRenderingMode = 'fullColor',
+  }: WidgetEnvironment<{ slot: SlotOption }>,
 ): ReactElement {
   const widgetSlot = parseSlotOption(configuration.slot);
   const content = getWidgetContent(widgetSlot, parseSharedState(props), date.getTime());
@@ -29,6 +34,7 @@ export default function renderWidget(
       kind={widgetSlot.kind}
       content={content}
       isSmall={widgetFamily === 'systemSmall'}
+      isMonochrome={widgetRenderingMode !== 'fullColor'}
       imageDirectoryUri={props.imageDirectoryUri}
     />
   );

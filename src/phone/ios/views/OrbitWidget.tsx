@@ -1,26 +1,32 @@
+import { VStack } from '@expo/ui/swift-ui';
 import type { ReactElement } from 'react';
-import { getDefaultOrbitScale, type OrbitScale } from '@/drawing/orbit';
 import type { OrbitContent } from '@/format/widgetContent';
 import { MEDIUM_PICTURE_SIZE_PT } from './MediumLayout';
 import { OrbitDiagram } from './OrbitDiagram';
 import { MediumReadingLayout, SmallReadingLayout } from './ReadingLayout';
-import { Figure } from './Typography';
+import { Caption, Figure } from './Typography';
 import type { WidgetViewProps } from './viewProps';
 
-const SMALL_DIAGRAM_SIZE_PT = 98;
-const SCALE_NAMES: Record<OrbitScale, string> = { true: 'True', compressed: 'Compressed' };
+const SMALL_PICTURE_SIZE_PT = 98;
+const SCALE_LABEL_HEIGHT_PT = 13;
 
 export function OrbitWidget(props: WidgetViewProps<OrbitContent>): ReactElement {
   const { content, isSmall } = props;
   const Layout = isSmall ? SmallReadingLayout : MediumReadingLayout;
-  const diagramSizePt = isSmall ? SMALL_DIAGRAM_SIZE_PT : MEDIUM_PICTURE_SIZE_PT;
-  const scaleDetail = { label: 'Scale', value: SCALE_NAMES[getDefaultOrbitScale(content.planet)] };
-  const details = content.planet === 'earth' ? content.details : [...content.details, scaleDetail];
+  const pictureSizePt = isSmall ? SMALL_PICTURE_SIZE_PT : MEDIUM_PICTURE_SIZE_PT;
+  const picture = content.scaleLabel ? (
+    <VStack spacing={0}>
+      <OrbitDiagram {...props} sizePt={pictureSizePt - SCALE_LABEL_HEIGHT_PT} />
+      <Caption sizePt={10}>{content.scaleLabel}</Caption>
+    </VStack>
+  ) : (
+    <OrbitDiagram {...props} sizePt={pictureSizePt} />
+  );
   return (
     <Layout
-      content={{ ...content, details }}
+      content={content}
       figure={<Figure sizePt={isSmall ? 20 : 30}>{content.distance}</Figure>}
-      picture={<OrbitDiagram {...props} sizePt={diagramSizePt} />}
+      picture={picture}
     />
   );
 }

@@ -17,28 +17,30 @@ import { Title } from './Typography';
 
 const CAPSULE_HEIGHT_PT = 36;
 
-// A tinted Home Screen keeps only opacity, so an opaque fill would hide the label.
-// Over the sky, the primary fill blends to the brand blue.
-const PRIMARY_FILL = addOpacity('#00B4FF', 0.5);
-const SECONDARY_FILL = addOpacity(SKY.accent, 0.16);
+const PRIMARY_COLORS = { fill: SKY.sunlight, foreground: SKY.top };
+const TRANSLUCENT_COLORS = { fill: addOpacity(SKY.accent, 0.2), foreground: SKY.bright };
 
 const BUTTON_STYLES = {
-  start: { label: 'Start', symbol: 'play.fill', fill: PRIMARY_FILL },
-  pause: { label: 'Pause', symbol: 'pause.fill', fill: PRIMARY_FILL },
-  resume: { label: 'Resume', symbol: 'play.fill', fill: PRIMARY_FILL },
-  cancel: { label: 'Cancel', symbol: 'xmark', fill: SECONDARY_FILL },
+  start: { label: 'Start', symbol: 'play.fill', isPrimary: true },
+  pause: { label: 'Pause', symbol: 'pause.fill', isPrimary: true },
+  resume: { label: 'Resume', symbol: 'play.fill', isPrimary: true },
+  cancel: { label: 'Cancel', symbol: 'xmark', isPrimary: false },
 } as const;
 
-/** A capsule fills the available width. */
-type ButtonShape = 'capsule' | 'circle';
-
-interface Props {
-  command: ButtonCommand;
-  shape: ButtonShape;
+interface StyleProps {
+  /** A capsule fills the available width. */
+  shape: 'capsule' | 'circle';
+  isMonochrome?: boolean;
 }
 
-export function SessionButton({ command, shape }: Props): ReactElement {
-  const { label, symbol, fill } = BUTTON_STYLES[command.type];
+export function SessionButton({
+  command,
+  shape,
+  isMonochrome = false,
+}: StyleProps & { command: ButtonCommand }): ReactElement {
+  const { label, symbol, isPrimary } = BUTTON_STYLES[command.type];
+  // A tinted Home Screen keeps only opacity, so an opaque fill would hide the label.
+  const { fill, foreground } = isPrimary && !isMonochrome ? PRIMARY_COLORS : TRANSLUCENT_COLORS;
   const sizeModifiers =
     shape === 'circle'
       ? [setSquareSize(TOUCH_TARGET_PT)]
@@ -57,8 +59,8 @@ export function SessionButton({ command, shape }: Props): ReactElement {
           contentShape(shapes.rectangle()),
         ]}
       >
-        <Image systemName={symbol} size={shape === 'circle' ? 18 : 14} color={SKY.bright} />
-        {command.type === 'start' && <Title>{label}</Title>}
+        <Image systemName={symbol} size={shape === 'circle' ? 18 : 14} color={foreground} />
+        {command.type === 'start' && <Title color={foreground}>{label}</Title>}
       </HStack>
     </Button>
   );
@@ -67,16 +69,13 @@ export function SessionButton({ command, shape }: Props): ReactElement {
 /** Pause or Resume, and Cancel. */
 export function SessionControls({
   session,
-  shape,
-}: {
-  session: Session;
-  shape: ButtonShape;
-}): ReactElement {
+  ...styleProps
+}: StyleProps & { session: Session }): ReactElement {
   const toggleType = session.state === 'running' ? 'pause' : 'resume';
   return (
     <HStack spacing={8}>
-      <SessionButton command={{ type: toggleType, id: session.id }} shape={shape} />
-      <SessionButton command={{ type: 'cancel', id: session.id }} shape={shape} />
+      <SessionButton command={{ type: toggleType, id: session.id }} {...styleProps} />
+      <SessionButton command={{ type: 'cancel', id: session.id }} {...styleProps} />
     </HStack>
   );
 }

@@ -33,7 +33,7 @@ function TimerLayout({ children, ...props }: LayoutProps): ReactElement {
 }
 
 export function StartableTimerWidget(props: WidgetViewProps<StartableTimerContent>): ReactElement {
-  const { content, isSmall } = props;
+  const { content, isSmall, isMonochrome } = props;
   const isFinished = content.state === 'finished';
   const smallTitleSizePt = isFinished ? 13 : 14;
   return (
@@ -54,13 +54,17 @@ export function StartableTimerWidget(props: WidgetViewProps<StartableTimerConten
         <Title sizePt={isSmall ? 12 : 15}>{content.subtitle}</Title>
         <Caption sizePt={isSmall ? 11 : 13}>{content.earthLength}</Caption>
       </VStack>
-      <SessionButton command={{ type: 'start', plan: content.plan }} shape="capsule" />
+      <SessionButton
+        command={{ type: 'start', plan: content.plan }}
+        shape="capsule"
+        isMonochrome={isMonochrome}
+      />
     </TimerLayout>
   );
 }
 
 export function ActiveTimerWidget(props: WidgetViewProps<ActiveTimerContent>): ReactElement {
-  const { content, isSmall } = props;
+  const { content, isSmall, isMonochrome } = props;
   return (
     <TimerLayout {...props}>
       <HStack spacing={0}>
@@ -74,7 +78,7 @@ export function ActiveTimerWidget(props: WidgetViewProps<ActiveTimerContent>): R
       </HStack>
       <Spacer minLength={0} />
       <CountdownBar content={content} sizePt={28} captions={['left on', 'Earth']} />
-      <SessionControls session={content.session} shape="capsule" />
+      <SessionControls session={content.session} shape="capsule" isMonochrome={isMonochrome} />
     </TimerLayout>
   );
 }
