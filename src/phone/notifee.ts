@@ -16,6 +16,7 @@ import { Linking, Platform } from 'react-native';
 import { MS_PER_SEC } from '@/astronomy/units';
 import { BRAND } from '@/constants/colors';
 import { formatBothLengths, formatPausedAt, sessionTitle } from '@/format/session';
+import { TIMER_URL } from '@/format/widgetContent';
 import { endsAtMs, remainingMs } from '@/models/session';
 import type { Clock } from '@/services/clock';
 import {
@@ -132,7 +133,8 @@ export function createNotifeeNotifier(clock: Clock, liveActivity?: Countdown): N
             importance: ALERT_CHANNEL.importance,
             sound: ALERT_CHANNEL.sound,
           },
-          ios: { sound: 'default' },
+          // At the default level, a Focus or the Scheduled Summary would suppress the alert.
+          ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
         },
         {
           type: TriggerType.TIMESTAMP,
@@ -170,6 +172,9 @@ export function listenToNotifications(runner: SessionRunner): void {
       const id = String(notification?.data?.sessionId);
       // The notification then stays as it was, and the Timer tab shows the failure.
       await runner.send({ type: pressAction.id, id }).catch(() => undefined);
+    } else if (type === EventType.PRESS && notification?.id === COUNTDOWN_ID) {
+      // A press action can only launch the app, on whichever tab it last showed.
+      await Linking.openURL(TIMER_URL);
     } else if (type === EventType.DELIVERED && notification?.id !== COUNTDOWN_ID) {
       // The countdown is delivered by every pass, and must not start another.
       await runner.sync();

@@ -2,41 +2,17 @@
 import { createServices } from '@/services/services';
 import { createPlan, START_MS } from '../fixtures/sessions';
 import { createDevice } from '../standIns/device';
+import { createNotifeeModule } from '../standIns/notifeeModule';
 
 const LABEL = '<b>&"\nx';
 /** 25 Mars minutes. */
 const LENGTH_MS = 1_541_237;
 
-function createNativeModule() {
-  const triggers = new Map();
-  const nativeModule = {
-    triggers,
-    settings: { authorizationStatus: 1, android: { alarm: 1 }, ios: {} },
-    ANDROID_API_LEVEL: 35,
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    getNotificationSettings: async () => nativeModule.settings,
-    requestPermission: jest.fn(async () => nativeModule.settings),
-    isChannelBlocked: jest.fn().mockResolvedValue(false),
-    createChannel: jest.fn().mockResolvedValue(undefined),
-    displayNotification: jest.fn().mockResolvedValue(undefined),
-    openAlarmPermissionSettings: jest.fn().mockResolvedValue(undefined),
-    async createTriggerNotification(notification, trigger) {
-      triggers.set(notification.id, { notification, trigger });
-    },
-    getTriggerNotificationIds: async () => [...triggers.keys()],
-    cancelTriggerNotification: async (id) => triggers.delete(id),
-    cancelDisplayedNotification: async () => undefined,
-    cancelAllNotificationsWithIds: async (ids) => ids.forEach((id) => triggers.delete(id)),
-  };
-  return nativeModule;
-}
-
 /** Reloads the modules, because Notifee and the adapter read `Platform.OS` at import. */
 async function launchOn(os) {
   jest.resetModules();
   const { AppRegistry, NativeModules, Platform } = jest.requireActual('react-native');
-  const nativeModule = createNativeModule();
+  const nativeModule = createNotifeeModule();
   Platform.OS = os;
   NativeModules.NotifeeApiModule = nativeModule;
   const headlessTasks = new Map();
@@ -137,6 +113,11 @@ describe('on iOS', () => {
     expect(app.getAlerts()[0].notification.ios.sound).toBe('default');
   });
 
+  test('the alert is time sensitive', async () => {
+    await app.sessionRunner.start(createPlan());
+    expect(app.getAlerts()[0].notification.ios.interruptionLevel).toBe('timeSensitive');
+  });
+
   test('the permission request is not provisional', async () => {
     await app.sessionRunner.askPermission();
     expect(app.nativeModule.requestPermission).toHaveBeenCalledWith(
@@ -187,6 +168,15 @@ describe('on Android', () => {
       timestamp: START_MS + LENGTH_MS,
       timeoutAfter: LENGTH_MS,
     });
+  });
+
+  test('a press on the countdown opens the Timer tab', async () => {
+    await app.sessionRunner.start(createPlan());
+    await app.emitBackgroundEvent(app.notifee.EventType.PRESS, {
+      notification: app.getCountdown(),
+    });
+    const { Linking } = jest.requireActual('react-native');
+    expect(Linking.openURL).toHaveBeenCalledWith('othernoon://timer');
   });
 
   test('Pause in the background replaces the chronometer with text', async () => {
