@@ -6,6 +6,7 @@ import { App } from '@/app/App';
 import { createWidgetHost } from '@/phone/createWidgetHost';
 import { keepScreenAwake, playFinishHaptic } from '@/phone/hardware';
 import { createNotifeeNotifier, listenToNotifications, openSystemSetting } from '@/phone/notifee';
+import { syncColorScheme } from '@/phone/syncColorScheme';
 import { SystemDatePicker } from '@/phone/SystemDatePicker';
 import type { Clock } from '@/services/clock';
 import { createServices } from '@/services/services';
@@ -25,6 +26,7 @@ const services = createServices({
   DatePicker: SystemDatePicker,
 });
 
+syncColorScheme(services.settings);
 listenToNotifications(services.sessionRunner);
 widgetHost.registerHandlers(services);
 registerRootComponent(() => createElement(App, { services }));
