@@ -4,6 +4,16 @@ const PHONE_LIBRARIES =
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
+const nativeProject = {
+  preset: 'jest-expo',
+  roots,
+  moduleNameMapper,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seed.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -18,15 +28,9 @@ module.exports = {
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|expo)/)`],
     },
     {
+      ...nativeProject,
       displayName: 'native',
-      preset: 'jest-expo',
-      roots,
-      moduleNameMapper,
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/seed.ts'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
     },
     {
       displayName: 'ios',
@@ -38,5 +42,12 @@ module.exports = {
       setupFiles: ['<rootDir>/test/seed.ts'],
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES}|${PHONE_LIBRARIES})/)`],
     },
+    ...['ios', 'android'].map((platform) => ({
+      ...nativeProject,
+      displayName: `entry-${platform}`,
+      preset: `jest-expo/${platform}`,
+      testMatch: [`<rootDir>/test/entry/{common,${platform}}.test.ts`],
+      globalSetup: '<rootDir>/test/ios/globalSetup.js',
+    })),
   ],
 };
