@@ -79,6 +79,7 @@ const PreviewFrame = memo(function PreviewFrame({
         <Text variant="bodySmall" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.secondary}>
           {content.subtitle}
           {'earthLength' in content && `\n${content.earthLength}`}
+          {content.state === 'orbit' && content.scaleLabel && `\n${content.scaleLabel}`}
           {'updatedLabel' in content && `\n${content.updatedLabel}`}
         </Text>
       </View>
