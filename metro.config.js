@@ -11,9 +11,13 @@ config.resolver.blockList = [
   /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,
 ].flat();
 
-// Evaluates each module on first use, so that start-up skips the screens it does not show.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    // React Native's default. Expo's import transform adds a getter per export: 250 kB of bytecode.
+    experimentalImportSupport: false,
+    // Evaluates each module on first use, so that start-up skips the screens it does not show.
+    inlineRequires: true,
+  },
 });
 
 module.exports = config;

@@ -9,7 +9,10 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.blockList = phoneConfig.resolver.blockList;
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+// React Native Web is loaded through default imports, which only Expo's import transform defers.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // SQLite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
