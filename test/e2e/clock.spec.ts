@@ -37,6 +37,7 @@ test('a swipe across the globe goes to the next world, and a giant is labelled',
   page,
 }) => {
   await openAt(page, '/clock', REFERENCE);
+  await expect(shown(page, 'clock-globe')).toBeVisible();
   await page.mouse.move(300, 260);
   await page.mouse.down();
   await page.mouse.move(100, 262, { steps: 8 });

@@ -8,7 +8,8 @@ export const test = base.extend<{ faults: string[] }>({
     async ({ context, baseURL }, provide) => {
       const faults: string[] = [];
       context.on('console', (message) => {
-        if (message.type() === 'error') faults.push(`console: ${message.text()}`);
+        if (message.type() === 'error')
+          faults.push(`console: ${message.text()} (${message.location().url})`);
       });
       context.on('weberror', (error) => faults.push(`uncaught: ${error.error().stack}`));
       context.on('request', (request) => {

@@ -12,15 +12,15 @@ test('settings reach the Clock and survive a restart', async ({ page }) => {
   await shown(page, 'planet-earth').click();
   await page.reload();
   await expect(shown(page, 'mean-time')).toHaveText(/^3:1\d:\d\d PM$/);
-  await expect(shown(page, 'mean-time')).toHaveCSS('color', DARK_TEXT);
+  await expect(shown(page, 'true-time')).toHaveCSS('color', DARK_TEXT);
   await expect(page.getByRole('radio', { name: 'Earth seconds' })).toBeChecked();
 });
 
 test('the theme follows the system unless chosen', async ({ page }) => {
   await page.goto('/');
-  await expect(shown(page, 'mean-time')).toHaveCSS('color', LIGHT_TEXT);
+  await expect(shown(page, 'true-time')).toHaveCSS('color', LIGHT_TEXT);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(shown(page, 'mean-time')).toHaveCSS('color', DARK_TEXT);
+  await expect(shown(page, 'true-time')).toHaveCSS('color', DARK_TEXT);
 });
 
 test('a failed write shows a notice and keeps the choice', async ({ page }) => {

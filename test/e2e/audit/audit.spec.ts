@@ -73,6 +73,8 @@ test('check 11: No network', async ({ page, context }) => {
   // A browser downloads SQLite on first use; a phone has it in the app binary.
   await openAt(page, '/timer', START_UTC);
   await expect(page.getByTestId('preset-add')).toBeVisible();
+  // Chromium itself reloads the tab's icon after each change of URL.
+  await page.locator('link[rel=icon]').evaluate((link) => link.setAttribute('href', 'data:,'));
   await context.setOffline(true);
   const requestedUrls: string[] = [];
   context.on('request', (request) => requestedUrls.push(request.url()));

@@ -128,6 +128,7 @@ export const FLOWS = {
   Clock: visitClock,
   Orbit: visitOrbit,
   Missions: visitMissions,
-  Timer: visitTimer,
+  // Before Timer, because the widget editor's error state requires that no preset exists.
   Settings: visitSettings,
+  Timer: visitTimer,
 };
