@@ -15,6 +15,7 @@ import {
   TAB_BAR_HEIGHT_PT,
   TOUCH_TARGET_PT,
 } from '@/constants/layout';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { WidgetPreviewProps } from './WidgetPreview';
 
@@ -22,19 +23,20 @@ const WidgetPreview = lazy(() => import('./WidgetPreview'));
 
 const PANEL_WIDTH_PX = 412;
 
-/** Adds a widget preview beside `children`. Narrow windows have no free space for its toggle. */
+/** Adds a widget preview beside `children`. Phone-sized windows have no space for its toggle. */
 export function PreviewLayout({
   children,
   ...previewProps
 }: PropsWithChildren<WidgetPreviewProps>): ReactElement {
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const hasToggle = useIsWide() && !isShort;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <div style={isWide && isOpen ? { ...styles.app, ...styles.shiftedApp } : styles.app}>
+      <div style={hasToggle && isOpen ? { ...styles.app, ...styles.shiftedApp } : styles.app}>
         {children}
       </div>
-      {isWide && (
+      {hasToggle && (
         <aside aria-label="Outside the app">
           <button aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)} style={styles.toggle}>
             Preview
