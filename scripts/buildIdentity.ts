@@ -1,6 +1,5 @@
 // Renders the icons and the splash image: Mars inside the 24-hour dial, with the Sun at noon.
 import { writeFileSync } from 'node:fs';
-import { Resvg } from '@resvg/resvg-js';
 import { SKY } from '@/constants/colors';
 import { drawGlobe } from '@/drawing/globe';
 import { arcPath } from '@/drawing/paths';
@@ -8,8 +7,8 @@ import { centredDrawing, type Gradient, type GradientStop, type Shape } from '@/
 import { drawSkyGradient, drawStars } from '@/drawing/sky';
 import { createCentredGradient, drawDisc } from '@/drawing/sphere/disc';
 import { GLOW_EXTENT_RADII } from '@/drawing/sphere/lighting';
-import { svgMarkup } from '@/drawing/svg';
 import { DEFAULT_APPEARANCE } from '@/models/appearance';
+import { rasterizeDrawing } from './rasterizeDrawing';
 
 const OUTPUT_DIRECTORY = 'assets/identity';
 const RING_RADIUS = 82;
@@ -108,10 +107,8 @@ function drawSilhouette(scale: number): Shape {
 }
 
 function writeImage(name: string, widthPx: number, shapes: readonly Shape[]): void {
-  const renderer = new Resvg(svgMarkup(centredDrawing(shapes)), {
-    fitTo: { mode: 'width', value: widthPx },
-  });
-  writeFileSync(`${OUTPUT_DIRECTORY}/${name}.png`, renderer.render().asPng());
+  const image = rasterizeDrawing(centredDrawing(shapes), widthPx);
+  writeFileSync(`${OUTPUT_DIRECTORY}/${name}.png`, image.asPng());
 }
 
 writeImage('icon', 1024, [drawBackground(), drawLogo(0.88)]);

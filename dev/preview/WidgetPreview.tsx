@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { MS_PER_SEC } from '@/astronomy/units';
 import { SKY } from '@/constants/colors';
 import { FONT, SPACE } from '@/constants/layout';
-import { getCurrentSession } from '@/format/widgetContent';
+import { getCurrentSession } from '@/format/widget/timerContent';
 import { parseSharedState, WIDGET_KINDS, type WidgetSlot } from '@/models/widget';
 import type { ButtonCommand } from '@/phone/ios/buttonCommand';
 import type { Services } from '@/services/services';

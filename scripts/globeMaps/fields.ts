@@ -29,7 +29,7 @@ export function evaluateGaussian(offset: number, width: number): number {
 }
 
 /** Degrees of arc east and north from `origin` to `point`, in a local flat approximation. */
-export function getOffsetDeg(point: GeoPoint, origin: GeoPoint | RoundFeature): [number, number] {
+function getOffsetDeg(point: GeoPoint, origin: GeoPoint | RoundFeature): [number, number] {
   return [centredModulo(point[0] - origin[0], 360) * cosDeg(point[1]), point[1] - origin[1]];
 }
 

@@ -1,7 +1,5 @@
-import { Resvg } from '@resvg/resvg-js';
 import { PLANET_IDS } from '@/astronomy';
 import { drawGlobe, type GlobeView } from '@/drawing/globe';
-import { svgMarkup } from '@/drawing/svg';
 import {
   DEFAULT_APPEARANCE,
   EARTH_FACES,
@@ -10,6 +8,7 @@ import {
   type Appearance,
 } from '@/models/appearance';
 import { getPlanetImageName } from '@/phone/ios/planetImageName';
+import { rasterizeDrawing } from '../rasterizeDrawing';
 
 const IMAGE_WIDTHS_PX = { small: 72, large: 216 };
 
@@ -20,11 +19,8 @@ const APPEARANCES: Appearance[] = [
 ];
 
 function renderPng(view: GlobeView): Buffer {
-  const renderer = new Resvg(svgMarkup(drawGlobe(view)), {
-    fitTo: { mode: 'width', value: IMAGE_WIDTHS_PX[view.detail] },
-    font: { loadSystemFonts: false },
-  });
-  return renderer.render().asPng();
+  const image = rasterizeDrawing(drawGlobe(view), IMAGE_WIDTHS_PX[view.detail]);
+  return image.asPng();
 }
 
 /** Returns a PNG of every face of every planet, by file name. Widget layouts cannot draw paths. */

@@ -1,13 +1,7 @@
 export { nextAlignments, type Alignment, type AlignmentKind } from './alignments';
 export { orbitalPeriodDays } from './kepler';
 export { marsYear } from './mars24';
-export {
-  localDayCount,
-  solarDaySec,
-  spinSign,
-  stretchedSecondSec,
-  utcMsAtLocalDayCount,
-} from './meanTime';
+export { localDayCount, solarDaySec, stretchedSecondSec, utcMsAtLocalDayCount } from './meanTime';
 export { nextNoonUtcMs } from './noon';
 export { computeOrbitCount, convertOrbitCountToUtcMs } from './orbitCount';
 export { orbitReading, type OrbitReading } from './orbitReading';

@@ -43,7 +43,7 @@ export interface OrbitGeometry {
   planetUnitsPerAu: number;
 }
 
-export function getDefaultOrbitScale(planet: PlanetId): OrbitScale {
+function getDefaultOrbitScale(planet: PlanetId): OrbitScale {
   return isGiant(planet) ? 'compressed' : 'true';
 }
 

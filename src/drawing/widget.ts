@@ -1,5 +1,5 @@
 import { SKY } from '@/constants/colors';
-import type { DialContent, WidgetContent } from '@/format/widgetContent';
+import type { DialContent, WidgetContent } from '@/format/widget/content';
 import type { Appearance } from '@/models/appearance';
 import { remainingMs, type SessionLength } from '@/models/session';
 import { DIAL_FACE, dialAngleDeg, dialGlobeShare, MEAN_TIME_HAND, TRUE_TIME_HAND } from './dial';

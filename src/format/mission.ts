@@ -21,7 +21,7 @@ export interface SolText {
   ending: string | null;
 }
 
-export function solText(
+export function getSolText(
   landing: Landing,
   utcMs: number,
   face: Omit<ClockFace, 'planet'>,

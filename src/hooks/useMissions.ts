@@ -3,7 +3,7 @@ import { useNotify } from '@/contexts/notices';
 import { useServices } from '@/contexts/services';
 import { useSettings } from '@/contexts/settings';
 import { useTickUtcMs } from '@/contexts/ticker';
-import { solText, type SolText } from '@/format/mission';
+import { getSolText, type SolText } from '@/format/mission';
 import type { ClockFace } from '@/models/hourMode';
 import type { Landing, Mission } from '@/models/mission';
 import { useCollection, type Loaded } from './useCollection';
@@ -34,5 +34,5 @@ export function useTimeFormat(): Omit<ClockFace, 'planet'> {
 
 /** Re-renders the caller on every tick. */
 export function useSolText(landing: Landing): SolText {
-  return solText(landing, useTickUtcMs(), useTimeFormat());
+  return getSolText(landing, useTickUtcMs(), useTimeFormat());
 }

@@ -16,7 +16,7 @@ import { Linking, Platform } from 'react-native';
 import { MS_PER_SEC } from '@/astronomy/units';
 import { BRAND } from '@/constants/colors';
 import { formatBothLengths, formatPausedAt, sessionTitle } from '@/format/session';
-import { TIMER_URL } from '@/format/widgetContent';
+import { TIMER_URL } from '@/format/widget/links';
 import { endsAtMs, remainingMs } from '@/models/session';
 import type { Clock } from '@/services/clock';
 import {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/layout';
-import { formatWidgetName, getWidgetContent, type WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
+import { formatWidgetName } from '@/format/widget/names';
 import type { SharedState, WidgetSlot } from '@/models/widget';
 import { sendSessionCommand } from '@/phone/android/sendSessionCommand';
 import type { WidgetFrame } from '@/phone/android/widgetGeometry';

@@ -1,7 +1,7 @@
 // Maps the view tree that react-native-android-widget sends to Android onto equivalent CSS.
 import type { CSSProperties, ReactElement } from 'react';
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
-import type { WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
 import { ICON_FONT_FILE_NAME } from '@/phone/android/WidgetButtons';
 import type { WidgetFrame } from '@/phone/android/widgetGeometry';
 import { WidgetLayout } from '@/phone/android/WidgetLayout';

@@ -1,7 +1,7 @@
 // The page that scripts/buildWidgetPreviews.ts captures for the launcher's widget picker.
 import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
-import { getWidgetContent } from '@/format/widgetContent';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
 import type { Preset } from '@/models/preset';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { WIDGET_KINDS } from '@/models/widget';

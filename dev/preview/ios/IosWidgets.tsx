@@ -1,6 +1,6 @@
 import type { WidgetFamily } from 'expo-widgets';
 import type { CSSProperties, ReactElement } from 'react';
-import { formatWidgetName } from '@/format/widgetContent';
+import { formatWidgetName } from '@/format/widget/names';
 import type { SharedValues, WidgetSlot } from '@/models/widget';
 import { LAYOUTS } from '@/phone/ios/generated/layouts';
 import { evaluateLayout, IMAGE_DIRECTORY_URI } from './browserRuntime';

@@ -40,7 +40,7 @@ export function RadioCardFrame({ isChosen, onPress, style, children }: FrameProp
   );
 }
 
-export function RadioCard({
+function RadioCard({
   label,
   description,
   picture,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useTickUtcMs } from '@/contexts/ticker';
-import { describeClock, formatEpoch, solText } from '@/format/mission';
+import { describeClock, formatEpoch, getSolText } from '@/format/mission';
 import { useTimeFormat } from '@/hooks/useMissions';
 import type { Mission } from '@/models/mission';
 import { missionClock } from '@/models/sols';
@@ -12,7 +12,12 @@ import { MutedText } from '../controls/MutedText';
 export function MissionReadout({ mission }: { mission: Mission }): ReactElement {
   const { colors } = useTheme();
   const timeFormat = useTimeFormat();
-  const { figure, status, time, ending } = solText(mission, useTickUtcMs(), timeFormat, 'seconds');
+  const { figure, status, time, ending } = getSolText(
+    mission,
+    useTickUtcMs(),
+    timeFormat,
+    'seconds',
+  );
 
   return (
     <View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SKY } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { drawWidgetKind } from '@/drawing/widgetKinds';
-import { WIDGET_KIND_NAMES } from '@/format/widgetContent';
+import { WIDGET_KIND_NAMES } from '@/format/widget/names';
 import { WIDGET_KINDS, type WidgetKind } from '@/models/widget';
 import { RadioCards } from '../forms/RadioCards';
 import { Picture } from '../sky/Picture';

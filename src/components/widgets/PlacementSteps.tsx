@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { SPACE } from '@/constants/layout';
-import { formatWidgetName, WIDGET_KIND_NAMES } from '@/format/widgetContent';
+import { formatWidgetName, WIDGET_KIND_NAMES } from '@/format/widget/names';
 import type { WidgetSlot } from '@/models/widget';
 import { Segmented } from '../forms/Segmented';
 

@@ -4,7 +4,7 @@ import { PLANET_COLORS } from '@/constants/colors';
 import { HOUR_MODE_NAMES } from '@/format/clock';
 import { formatLongitude } from '@/format/longitude';
 import { sessionSummary } from '@/format/session';
-import { formatWidgetName } from '@/format/widgetContent';
+import { formatWidgetName } from '@/format/widget/names';
 import type { ResolvedWidget } from '@/models/widget';
 import { MutedText } from '../controls/MutedText';
 import { FigureCard } from '../lists/FigureCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LiveTicker } from '@/contexts/screenTickers';
 import { formatEarthLength, formatPlanetLength } from '@/format/session';
-import { formatWidgetName } from '@/format/widgetContent';
+import { formatWidgetName } from '@/format/widget/names';
 import { useWidgetEditor, type WidgetEditorInput } from '@/hooks/useWidgetEditor';
 import { ActionButton } from '../controls/ActionButton';
 import { FieldNote } from '../forms/FieldNote';

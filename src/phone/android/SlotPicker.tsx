@@ -6,7 +6,7 @@ import { OutlinedGroup } from '@/components/layouts/OutlinedGroup';
 import { Planet } from '@/components/sky/Planet';
 import { describeWidget } from '@/components/widgets/WidgetCard';
 import { MAX_WIDGETS_PER_KIND } from '@/constants/limits';
-import { formatWidgetName } from '@/format/widgetContent';
+import { formatWidgetName } from '@/format/widget/names';
 import type { ResolvedWidget, WidgetSlot } from '@/models/widget';
 
 /** Small enough for Saturn's rings to clear the card's border. */

@@ -3,7 +3,7 @@ import { FlexWidget, TextWidget, type HexColor } from 'react-native-android-widg
 import type { IconName } from '@/components/controls/Icon';
 import { SKY } from '@/constants/colors';
 import { FONT, SPACE, TOUCH_TARGET_PT } from '@/constants/layout';
-import type { ActiveTimerContent, StartableTimerContent } from '@/format/widgetContent';
+import type { ActiveTimerContent, StartableTimerContent } from '@/format/widget/content';
 import glyphs from '../../../assets/fonts/icons.json';
 import { estimateTextWidthEm } from './rowMetrics';
 import { BUTTON_MARGIN_DP } from './widgetGeometry';

@@ -4,7 +4,7 @@ import type { WidgetConfigurationScreenProps } from 'react-native-android-widget
 import { useTheme } from 'react-native-paper';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { StandaloneAppBar } from '@/components/navigation/AppBar';
-import { WIDGET_KIND_NAMES } from '@/format/widgetContent';
+import { WIDGET_KIND_NAMES } from '@/format/widget/names';
 import { SlotForm } from './SlotForm';
 import { getWidgetKind, type WidgetRenderer } from './widgetRenderer';
 import { readSlot, writeSlot } from './widgetStorage';

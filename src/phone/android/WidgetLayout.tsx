@@ -6,7 +6,7 @@ import type { Drawing } from '@/drawing/shapes';
 import { drawStars } from '@/drawing/sky';
 import { svgMarkup } from '@/drawing/svg';
 import { drawWidgetPicture } from '@/drawing/widget';
-import type { WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
 import { RefreshButton, TimerButtons } from './WidgetButtons';
 import { computeWidgetGeometry, type WidgetFrame, type WidgetGeometry } from './widgetGeometry';
 import { formatAccessibilityLabel, getWidgetRows } from './widgetRows';

@@ -1,5 +1,5 @@
 import type { ClickActionProps } from 'react-native-android-widget';
-import type { WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
 import type { SessionRunner } from '@/services/sessionRunner';
 
 /**

@@ -5,7 +5,9 @@ import {
   requestWidgetUpdateById,
   type WidgetInfo,
 } from 'react-native-android-widget';
-import { getWidgetContent, WIDGET_KIND_NAMES, type WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
+import { WIDGET_KIND_NAMES } from '@/format/widget/names';
 import { WIDGET_KINDS, type WidgetKind } from '@/models/widget';
 import type { Clock } from '@/services/clock';
 import { createQueue } from '@/services/queue';

@@ -1,4 +1,4 @@
-import type { WidgetContent, WidgetDetail } from '@/format/widgetContent';
+import type { WidgetContent, WidgetDetail } from '@/format/widget/content';
 
 export interface WidgetRow {
   variant: 'title' | 'value' | 'body' | 'message' | 'caption';

@@ -1,6 +1,7 @@
 // Used by the app and by the bundled session reducer, so both show the same Live Activity.
 import { MS_PER_HOUR } from '@/astronomy/units';
-import { getActiveTimerContent, type ActiveTimerContent } from '@/format/widgetContent';
+import type { ActiveTimerContent } from '@/format/widget/content';
+import { getActiveTimerContent } from '@/format/widget/timerContent';
 import { DEFAULT_APPEARANCE } from '@/models/appearance';
 import { endsAtMs, isUnderWay, remainingMs, type Session } from '@/models/session';
 import { parseSharedState } from '@/models/widget';

@@ -1,7 +1,7 @@
 import { Resvg } from '@resvg/resvg-js';
 import fc from 'fast-check';
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
-import { getWidgetContent } from '@/format/widgetContent';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
 import { reduceSession } from '@/models/session';
 import { WidgetLayout } from '@/phone/android/WidgetLayout';
 import androidWidgetOptions from '../../../plugins/androidWidgetOptions';

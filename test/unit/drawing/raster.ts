@@ -1,9 +1,7 @@
-import { Resvg } from '@resvg/resvg-js';
 import fc from 'fast-check';
 import type { PlanetId } from '@/astronomy';
 import type { GlobeView } from '@/drawing/globe';
 import { centredDrawing, type Drawing } from '@/drawing/shapes';
-import { svgMarkup } from '@/drawing/svg';
 import {
   DEFAULT_APPEARANCE,
   EARTH_FACES,
@@ -12,6 +10,7 @@ import {
   type Appearance,
 } from '@/models/appearance';
 import { anyLongitudeDeg, anyPlanet } from '../../arbitraries';
+import { rasterizeDrawing } from '../../../scripts/rasterizeDrawing';
 
 const WIDTH_PX = 400;
 
@@ -44,11 +43,8 @@ export function createView(
 
 /** Renders `layers` and returns a function that reads the pixel at a point in drawing units. */
 export function rasterize(...layers: Drawing[]) {
-  const markup = svgMarkup(centredDrawing(layers.flatMap(({ shapes }) => shapes)));
-  const { pixels } = new Resvg(markup, {
-    fitTo: { mode: 'width', value: WIDTH_PX },
-    font: { loadSystemFonts: false },
-  }).render();
+  const drawing = centredDrawing(layers.flatMap(({ shapes }) => shapes));
+  const { pixels } = rasterizeDrawing(drawing, WIDTH_PX);
   const toPixelIndex = (coordinate: number) => Math.floor(((coordinate + 100) * WIDTH_PX) / 200);
 
   return function getPixel(x: number, y: number) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { svgMarkup } from '@/drawing/svg';
 import { drawWidgetPicture } from '@/drawing/widget';
-import { getWidgetContent } from '@/format/widgetContent';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
 import { reduceSession } from '@/models/session';
 import { WIDGET_KINDS } from '@/models/widget';
 import { anyLongitudeDeg, anyPlanet, anyUtcMs } from '../../arbitraries';

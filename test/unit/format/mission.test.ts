@@ -1,4 +1,4 @@
-import { parseSol, solText } from '@/format/mission';
+import { parseSol, getSolText } from '@/format/mission';
 import { landerWithId } from '@/models/landers';
 import { landingOf } from '@/models/mission';
 import { missionClock } from '@/models/sols';
@@ -15,7 +15,7 @@ test.each([
   // 203.37 days from its launch, at 1.0275 days to the sol.
   ['perseverance', '2020-07-30T11:50:00Z', { status: 'Lands in 198 sols' }],
 ])('%s at %s reads %j', (id, utc, text) => {
-  expect(solText(real(id), Date.parse(utc), FACE)).toMatchObject(text);
+  expect(getSolText(real(id), Date.parse(utc), FACE)).toMatchObject(text);
 });
 
 const spirit = missionClock(real('spirit'));

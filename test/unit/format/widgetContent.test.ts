@@ -1,4 +1,4 @@
-import { getWidgetContent } from '@/format/widgetContent';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
 import { DEFAULT_APPEARANCE } from '@/models/appearance';
 import { reduceSession } from '@/models/session';
 

@@ -1,6 +1,6 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import { getWidgetContent } from '@/format/widgetContent';
+import { getWidgetContent } from '@/format/widget/getWidgetContent';
 import { parseSharedState } from '@/models/widget';
 import type { SharedProps } from '../layoutProps';
 import { HomeScreenWidget } from '../views/HomeScreenWidget';

@@ -10,7 +10,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement } from 'react';
 import { SKY } from '@/constants/colors';
-import type { ActiveTimerContent } from '@/format/widgetContent';
+import type { ActiveTimerContent } from '@/format/widget/content';
 import { elapsedMs, endsAtMs, type Session } from '@/models/session';
 import { fillWidth } from './style';
 import { Caption, getFigureModifiers } from './Typography';

@@ -1,6 +1,6 @@
 import { padding } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement } from 'react';
-import type { DialContent } from '@/format/widgetContent';
+import type { DialContent } from '@/format/widget/content';
 import { ClockFigure } from './ClockFigure';
 import { DialFace, HourTicks, MeanTimeHand } from './DialFace';
 import { PlanetImage } from './PlanetImage';

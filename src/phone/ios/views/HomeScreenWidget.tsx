@@ -1,7 +1,7 @@
 import { ZStack } from '@expo/ui/swift-ui';
 import { containerBackground, environment, widgetURL } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement } from 'react';
-import type { WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
 import type { WidgetKind } from '@/models/widget';
 import { DialWidget } from './DialWidget';
 import { MessageWidget } from './MessageWidget';

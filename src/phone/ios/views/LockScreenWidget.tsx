@@ -7,7 +7,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetFamily } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { WidgetContent } from '@/format/widgetContent';
+import type { WidgetContent } from '@/format/widget/content';
 import { ClockFigure } from './ClockFigure';
 import { DialFace } from './DialFace';
 import { PlanetImage } from './PlanetImage';

@@ -2,7 +2,7 @@ import { Image, Spacer, VStack, ZStack } from '@expo/ui/swift-ui';
 import { accessibilityHidden, background, padding, shapes } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement } from 'react';
 import { SKY } from '@/constants/colors';
-import type { MessageContent } from '@/format/widgetContent';
+import type { MessageContent } from '@/format/widget/content';
 import type { WidgetKind } from '@/models/widget';
 import { MediumLayout } from './MediumLayout';
 import { addOpacity, fillParent, setSquareSize } from './style';

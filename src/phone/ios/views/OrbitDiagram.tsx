@@ -13,7 +13,7 @@ import { RAD_PER_DEG } from '@/astronomy/units';
 import { PLANET_COLORS, SKY } from '@/constants/colors';
 import type { OrbitEllipse, Point } from '@/drawing/ellipse';
 import { computeOrbitGeometry } from '@/drawing/orbit';
-import type { OrbitContent } from '@/format/widgetContent';
+import type { OrbitContent } from '@/format/widget/content';
 import { PlanetImage } from './PlanetImage';
 import { Sun } from './Sky';
 import { addOpacity, setSquareSize } from './style';

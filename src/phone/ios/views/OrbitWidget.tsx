@@ -1,6 +1,6 @@
 import { VStack, ZStack } from '@expo/ui/swift-ui';
 import type { ReactElement } from 'react';
-import type { OrbitContent } from '@/format/widgetContent';
+import type { OrbitContent } from '@/format/widget/content';
 import { MEDIUM_PICTURE_SIZE_PT } from './MediumLayout';
 import { OrbitDiagram } from './OrbitDiagram';
 import { MediumReadingLayout, SmallReadingLayout } from './ReadingLayout';

@@ -3,7 +3,7 @@ import { HStack, Rectangle, Spacer, VStack, ZStack } from '@expo/ui/swift-ui';
 import { foregroundStyle, frame, layoutPriority, padding } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement, ReactNode } from 'react';
 import { SKY } from '@/constants/colors';
-import type { DialContent, OrbitContent } from '@/format/widgetContent';
+import type { DialContent, OrbitContent } from '@/format/widget/content';
 import { MediumLayout } from './MediumLayout';
 import { Stars } from './Sky';
 import { addOpacity, fillParent } from './style';

@@ -2,7 +2,7 @@ import { HStack, Spacer, VStack } from '@expo/ui/swift-ui';
 import { layoutPriority, padding } from '@expo/ui/swift-ui/modifiers';
 import type { ReactElement, ReactNode } from 'react';
 import { SKY } from '@/constants/colors';
-import type { ActiveTimerContent, StartableTimerContent } from '@/format/widgetContent';
+import type { ActiveTimerContent, StartableTimerContent } from '@/format/widget/content';
 import { CountdownBar, formatStatus } from './Countdown';
 import { MediumLayout } from './MediumLayout';
 import { PlanetImage } from './PlanetImage';
