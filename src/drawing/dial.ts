@@ -60,7 +60,7 @@ export const DIAL_FACE: Drawing = centredDrawing([
   },
 ]);
 
-// A pointer inside the ring, so that it never hides the sun that rides on it.
+// A pointer inside the ring, so that it never covers the true time marker.
 export const MEAN_TIME_HAND: Drawing = centredDrawing([
   {
     kind: 'path',
@@ -72,32 +72,34 @@ export const MEAN_TIME_HAND: Drawing = centredDrawing([
   },
 ]);
 
-/** Fades the ring out around the sun, which would otherwise vanish into its golden half. */
-const SUN_BACKING: Gradient = {
+const TRUE_TIME_GLOW: Gradient = {
   kind: 'radialGradient',
   cx: 0,
   cy: 0,
   r: 10,
   stops: [
-    [0.8, '#0A1733'],
-    [1, '#0A1733', 0],
+    [0.4, SKY.sunlight, 0.7],
+    [1, SKY.sunlight, 0],
   ],
 };
 
+// Not a sun symbol: at 18:00 the marker is on the right, while the globe is lit from the left.
 export const TRUE_TIME_HAND: Drawing = centredDrawing([
   {
     kind: 'g',
     transform: `translate(0 ${-RING_RADIUS})`,
     shapes: [
-      { kind: 'circle', cx: 0, cy: 0, r: 10, fill: SUN_BACKING },
-      { kind: 'circle', cx: 0, cy: 0, r: 4, fill: SKY.sunlight },
+      { kind: 'circle', cx: 0, cy: 0, r: 10, fill: TRUE_TIME_GLOW },
       {
-        kind: 'path',
-        d: spokesPath(8, 5.9, 7.5),
+        kind: 'circle',
+        cx: 0,
+        cy: 0,
+        r: 4.8,
+        fill: SKY.top,
         stroke: SKY.sunlight,
-        strokeWidth: 1.2,
-        strokeLinecap: 'round',
+        strokeWidth: 1.3,
       },
+      { kind: 'circle', cx: 0, cy: 0, r: 2.5, fill: SKY.sunlight },
     ],
   },
 ]);

@@ -59,7 +59,7 @@ export function explainReading(
       return explanation(
         'True solar time',
         'This is what a sundial would show: noon falls exactly as the Sun crosses your meridian.',
-        'The small sun on the dial marks it.',
+        'The gold marker on the dial shows it.',
         planet === 'mercury' &&
           'When Mercury is nearest the Sun, it really runs backwards for eight days.',
       );

@@ -50,7 +50,7 @@ export function ClockSky({ clock }: { clock: ChosenClock }): ReactElement {
         <View style={styles.notes}>
           <View aria-hidden>
             <Key icon="navigation" color={SKY.bright} label="Mean" />
-            <Key icon="white-balance-sunny" color={SKY.sunlight} label="True" />
+            <Key icon="radiobox-marked" color={SKY.sunlight} label="True" />
           </View>
           {isGiant(planet) && (
             <Text variant="bodySmall" maxFontSizeMultiplier={1.2} style={styles.note}>

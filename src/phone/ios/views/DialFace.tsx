@@ -65,7 +65,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The Clock's ring with the Sun at true solar time, in the largest square that fits. */
+/** The Clock's ring with a gold marker at true solar time, in the largest square that fits. */
 export function DialFace({ reading, children }: Props): ReactElement {
   return (
     <ZStack modifiers={[aspectRatio({ ratio: 1, contentMode: 'fit' })]}>
