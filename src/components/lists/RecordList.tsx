@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PAGE_MAX_WIDTH_PT, RADIUS, SPACE } from '@/constants/layout';
 import { formatCount } from '@/format/numbers';
@@ -26,6 +26,16 @@ interface Props<Item> extends PageHeadingProps {
   addTestID: string;
 }
 
+function RecordCell<Item>({
+  item,
+  renderCard,
+  columnCount,
+}: Pick<Props<Item>, 'renderCard'> & { item: Item; columnCount: number }): ReactElement {
+  // FlatList can re-render mounted cells when its window moves; their cards are unchanged.
+  const card = useMemo(() => renderCard(item), [renderCard, item]);
+  return <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{card}</View>;
+}
+
 /** A list page's body: heading, cards, the add button, and the empty and failed states. */
 export function RecordList<Item extends { id: string }>({
   heading,
@@ -50,9 +60,10 @@ export function RecordList<Item extends { id: string }>({
         numColumns={columnCount}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{renderCard(item)}</View>
+          <RecordCell item={item} renderCard={renderCard} columnCount={columnCount} />
         )}
         windowSize={5}
+        maxToRenderPerBatch={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
