@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, openAt, openTab, shown, test } from './fixtures';
+import { expect, openAt, openTab, reloadRoute, shown, test } from './fixtures';
 
 /** The solid fills of the first drawing in `container`; unlike its ids, they survive a reload. */
 function getFillColors(container: Locator) {
@@ -32,7 +32,7 @@ test('check 10: Venus face', async ({ page }) => {
   await expect.poll(() => getFillColors(globe)).not.toEqual(cloudColors);
   const radarColors = await getFillColors(globe);
 
-  await page.reload();
+  await reloadRoute(page, '/clock');
   await expect.poll(() => getFillColors(globe)).toEqual(radarColors);
   await openTab(page, 'Settings');
   await expect(getFaceCard(page, 'Radar map')).toBeChecked();

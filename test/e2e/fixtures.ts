@@ -71,3 +71,9 @@ export async function setAppVisible(page: Page, isVisible: boolean) {
     isVisible ? 'visible' : 'hidden',
   );
 }
+
+/** Waits for `route` before reloading, because the URL updates after the screen has changed. */
+export async function reloadRoute(page: Page, route: string) {
+  await expect(page).toHaveURL(route);
+  await page.reload();
+}

@@ -1,4 +1,4 @@
-import { expect, getButton, openAt, openTab, shown, test } from './fixtures';
+import { expect, getButton, openAt, openTab, reloadRoute, shown, test } from './fixtures';
 import {
   addLander,
   addMission,
@@ -76,7 +76,7 @@ test('a longitude over 180 offers its western equivalent', async ({ page }) => {
 for (const name of ['🚀'.repeat(40), "'); DROP TABLE missions;--", '<b>&']) {
   test(`the name ${name} is stored and shown as typed`, async ({ page }) => {
     await addMission(page, { name });
-    await page.reload();
+    await reloadRoute(page, '/missions');
     await expect(shown(page, 'mission-card').getByText(name, { exact: true })).toBeVisible();
   });
 }

@@ -1,4 +1,4 @@
-import { expect, openAt, openTab, shown, test } from './fixtures';
+import { expect, openAt, openTab, reloadRoute, shown, test } from './fixtures';
 
 const DARK_TEXT = 'rgb(225, 226, 232)';
 const LIGHT_TEXT = 'rgb(25, 28, 32)';
@@ -10,7 +10,7 @@ test('settings reach the Clock and survive a restart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Dark', exact: true }).click();
   await openTab(page, 'Clock');
   await shown(page, 'planet-earth').click();
-  await page.reload();
+  await reloadRoute(page, '/clock');
   await expect(shown(page, 'mean-time')).toHaveText(/^3:1\d:\d\d PM$/);
   await expect(shown(page, 'true-time')).toHaveCSS('color', DARK_TEXT);
   await expect(page.getByRole('radio', { name: 'Earth seconds' })).toBeChecked();

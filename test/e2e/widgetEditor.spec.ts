@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test';
-import { clickButton, expect, openAt, openTab, selectRadio, shown, test } from './fixtures';
+import {
+  clickButton,
+  expect,
+  openAt,
+  openTab,
+  selectRadio,
+  reloadRoute,
+  shown,
+  test,
+} from './fixtures';
 
 // Mars24 gives 23:59:39 at this instant, so 10 Earth minutes later Mars reads 00:09.
 const START_UTC = '2000-01-06T00:10:00Z';
@@ -45,7 +54,7 @@ test('a saved widget persists across a restart', async ({ page }) => {
   await selectRadio(page, 'Earth seconds');
   await clickButton(page, 'Save');
   await expect(page.getByRole('button', { name: /^Dial 1/ })).toBeVisible();
-  await page.reload();
+  await reloadRoute(page, '/settings/widgets');
   await expect(page.getByRole('button', { name: /^Dial 1/ })).toContainText(
     'Venus at 0° · Earth seconds',
   );
