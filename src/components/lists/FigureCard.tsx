@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
 
 const rowLayout = StyleSheet.create({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  lead: { minWidth: 78, alignItems: 'center', paddingHorizontal: 10 },
+  lead: { minWidth: 82, alignItems: 'center', paddingHorizontal: 6 },
   text: { flex: 1, borderLeftWidth: 1, paddingLeft: SPACE.wideGap },
 });
 
