@@ -7,6 +7,7 @@ import { openBrowserDatabase } from './browserDatabase';
 import { keepScreenAwake, openSystemSetting, playFinishHaptic } from './browserHardware';
 import { createBrowserNotifier } from './browserNotifier';
 import { emulateFontScale } from './emulateFontScale';
+import { remeasureSlidersOnPress } from './remeasureSlidersOnPress';
 import { seedSampleMissions } from './sampleMissions';
 import { seedSamplePresets } from './samplePresets';
 import { createBrowserSharedStore } from './browserSharedStore';
@@ -27,6 +28,7 @@ const services = createServices({
 // On by default on phones. Without it, inactive tabs stay rendered and focusable.
 enableScreens();
 emulateFontScale();
+remeasureSlidersOnPress();
 void seedSampleMissions(services.missions);
 void seedSamplePresets(services.presets);
 registerRootComponent(() => (

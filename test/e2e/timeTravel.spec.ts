@@ -15,7 +15,10 @@ async function submitDate(page, text) {
 }
 
 async function dragScrubberTo(page, fraction) {
-  await expect(page.getByRole('slider')).toBeVisible();
+  // Holds the time first: a tick during the web slider's measurement can invalidate its ref.
+  await page.getByRole('slider').press('Home');
+  // hover() waits for a stable layout, which the slider must have measured before a drag.
+  await page.getByRole('slider').hover();
   const { x, y, width, height } = await page.getByRole('slider').boundingBox();
   await page.mouse.move(x + width / 4, y + height / 2);
   await page.mouse.down();
@@ -34,6 +37,16 @@ test('check 2: Earth-second mode rollover', async ({ page }) => {
 
 test('the middle of the Orbit scrubber is the aphelion of Mars, at 1.666 AU', async ({ page }) => {
   await openPanel(page, '/orbit');
+  await dragScrubberTo(page, 0.5);
+  await expect(page.getByText('1.666 AU')).toBeVisible();
+});
+
+test('the scrubber follows the pointer after the preview panel has shifted the app', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openPanel(page, '/orbit');
+  await getButton(page, 'Preview').click();
   await dragScrubberTo(page, 0.5);
   await expect(page.getByText('1.666 AU')).toBeVisible();
 });
