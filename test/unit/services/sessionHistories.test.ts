@@ -104,6 +104,8 @@ async function runHistory(steps, hasFixedAlertId) {
     if (step.fault === 'kill') await relaunchApp();
   }
   await relaunchApp();
+  // sql.js gives each database a random 32-bit file name, so an unclosed one can be reopened by chance.
+  device.sqlite.close();
 }
 
 test(
