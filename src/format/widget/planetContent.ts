@@ -5,6 +5,7 @@ import { formatDurationInWords } from '../duration';
 import { formatLocalTime } from '../earthTime';
 import { formatLongitude } from '../longitude';
 import { formatFixed, formatGrouped } from '../numbers';
+import { formatAu } from '../orbit';
 import { partOfDay } from '../readings';
 import { seasonName } from '../season';
 import type { DialContent, OrbitContent } from './content';
@@ -67,7 +68,7 @@ export function getOrbitContent(
   return {
     ...commonContent,
     subtitle: `Signal ${formatDurationInWords(lightTimeSec)}`,
-    distance: `${formatFixed(distanceAu, 3)} AU`,
+    distance: formatAu(distanceAu),
     details: [
       { label: 'Distance', value: `${formatGrouped(distanceKm / 1e6)} million km` },
       { label: 'Angle at the Sun', value: `${formatFixed(earthSunPlanetDeg, 0)}°` },

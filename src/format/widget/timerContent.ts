@@ -8,7 +8,7 @@ import {
   type Session,
 } from '@/models/session';
 import type { ResolvedWidget, SharedState, WidgetSnapshot } from '@/models/widget';
-import { formatLocalDay, formatLocalTime } from '../earthTime';
+import { formatLocalTime } from '../earthTime';
 import {
   finishTitle,
   formatEarthEquivalent,
@@ -16,6 +16,7 @@ import {
   formatPlanetLength,
   sessionTitle,
 } from '../session';
+import { formatSessionEndLabel } from '../sessionEnd';
 import type { ActiveTimerContent, WidgetContent } from './content';
 import { TIMER_URL, WIDGET_LIST_URL } from './links';
 import { formatWidgetName } from './names';
@@ -29,9 +30,8 @@ export function getActiveTimerContent(
   { appearance, clock24 }: Omit<WidgetSnapshot, 'widgets'>,
   utcMs: number,
 ): ActiveTimerContent {
-  const endDay = formatLocalDay(endsAtMs(session), utcMs);
   const runningStatus = {
-    label: endDay === 'Today' ? 'Ends at' : `Ends ${endDay.replace('Tomorrow', 'tomorrow')} at`,
+    label: formatSessionEndLabel(session, utcMs),
     value: formatLocalTime(endsAtMs(session), clock24),
   };
   const pausedStatus = {
