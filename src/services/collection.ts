@@ -19,8 +19,6 @@ export interface Collection<Item> {
   state: StoreApi<CollectionState<Item>>;
   /** Reads the table unless that is done. Never rejects: a failure goes into the state. */
   load(): Promise<void>;
-  /** Reads it again, after something else has written to it. */
-  reload(): Promise<void>;
   /** Adds the item, or replaces the one with its id. */
   save(item: Item): Promise<void>;
   remove(id: string): Promise<void>;
@@ -102,7 +100,6 @@ export function createCollection<Item extends { id: string } & Record<keyof Item
   return {
     state,
     load: () => enqueue(readOnce).catch(setFailure),
-    reload: () => enqueue(read).catch(setFailure),
     save: (item) => enqueue(() => save(item)),
     remove: (id) => enqueue(() => remove(id)),
   };
